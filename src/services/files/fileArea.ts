@@ -1,7 +1,8 @@
 /** The app's own files on the device. Paths are relative, with forward slashes. */
 export interface FileArea {
-  /** Writes the whole file or nothing, and makes its folders. */
+  /** Writes the whole file or nothing, and makes its folders. A full disk is `storage_full`. */
   write(path: string, content: Uint8Array | string): Promise<void>;
+  /** Reading a missing file, or asking for its `uri`, throws the Failure `not_found`. */
   readBytes(path: string): Promise<Uint8Array>;
   readText(path: string): Promise<string>;
   exists(path: string): Promise<boolean>;
