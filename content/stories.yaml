@@ -1,0 +1,4 @@
+- { id: mochila, title: La mochila equivocada, order: 1 }
+- { id: cafe, title: El café de Grace, order: 2 }
+- { id: cinco-minutos, title: Cinco minutos, order: 3 }
+- { id: puebla, title: Un viaje a Puebla, order: 4 }
