@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useColors } from "@/theme";
+
+import { TopBar, type Props as TopBarProps } from "./TopBar";
+
+type Props = Pick<TopBarProps, "exit" | "onExit"> & { height: number; children: ReactNode };
+
+/** The tinted band at the top of a screen, with its picture standing on the bottom edge. */
+export function Hero({ height, exit, onExit, children }: Props) {
+  const { top } = useSafeAreaInsets();
+  const backgroundColor = useColors().backdrop;
+  return (
+    <View style={[styles.hero, { backgroundColor, minHeight: height + top, paddingTop: top }]}>
+      {children}
+      {exit && (
+        <View style={[styles.bar, { top }]}>
+          <TopBar exit={exit} onExit={onExit} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { justifyContent: "flex-end", alignItems: "center", overflow: "hidden" },
+  bar: { position: "absolute", left: 0, right: 0 },
+});

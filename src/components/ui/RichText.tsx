@@ -1,0 +1,34 @@
+import { Text as NativeText, StyleSheet } from "react-native";
+
+import { emphasisRuns } from "@/rules/emphasis";
+import { fonts } from "@/theme";
+
+import { Text, type Props as TextProps } from "./Text";
+
+type Props = Omit<TextProps, "children"> & { children: string };
+
+/** A Spanish note, in which **bold** is the English being taught. */
+export function RichText({ children, ...rest }: Props) {
+  return (
+    <Text {...(!rest.english && { lang: "es" })} {...rest}>
+      {emphasisRuns(children).map(({ text, emphasis }, index) =>
+        emphasis === "none" ? (
+          text
+        ) : (
+          <NativeText
+            key={index}
+            lang={emphasis === "bold" ? "en" : undefined}
+            style={styles[emphasis]}
+          >
+            {text}
+          </NativeText>
+        ),
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  bold: { fontFamily: fonts.strong },
+  italic: { fontStyle: "italic" },
+});
