@@ -32,6 +32,8 @@ export const userSchema = z.object({
   last_active: daySchema.nullable(),
   active_days: z.array(daySchema),
   placement: z.enum(PLACEMENTS).nullable(),
+  /** When `placement` was last chosen, so that the later of two devices' choices wins. */
+  placed_at: instantSchema.optional(),
   /** Kept so that a unit published earlier in the order relocks nothing. */
   opened_unit_ids: z.array(idSchema),
   introduced_unit_ids: z.array(idSchema),
