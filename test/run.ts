@@ -1,0 +1,26 @@
+import { enterLocalEnvironment } from "../dev/stack/environment";
+import { runCommand, SetupError } from "../dev/stack/lifetime";
+import { testStack } from "./emulator/stack";
+import { keepStack } from "./runner/stack";
+import { runAppTests, runNodeTests, type Tally } from "./runner/suites";
+
+async function runSuites([suite, ...args]: string[]): Promise<Tally[]> {
+  switch (suite) {
+    case undefined:
+      return [await runAppTests(), await runNodeTests([])];
+    case "node":
+      return [await runNodeTests(args)];
+    case "stack":
+      return keepStack();
+    default:
+      throw new SetupError(`There is no suite "${suite}": name node, browser or screenshots.`);
+  }
+}
+
+runCommand(async () => {
+  enterLocalEnvironment(testStack.ports);
+  const tallies = await runSuites(process.argv.slice(2));
+  const total = (count: keyof Tally) => tallies.reduce((sum, tally) => sum + tally[count], 0);
+  console.log(`\n${total("passed")} passed, ${total("failed")} failed`);
+  return total("failed") === 0 ? 0 : 1;
+});
