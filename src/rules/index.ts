@@ -1,0 +1,2 @@
+export { checkDictation } from "./answers";
+export { scoreTranscript } from "./score";
