@@ -51,8 +51,8 @@ characters:
     sample: Hello. I'm Kate. I have five minutes.
 coaches:
   elena:
-    look: { head: bun, skin: "edb98a", clothes: "e279c7" }
-    voice: { base: slt }
+    look: { head: bun, skin: "edb98a", clothes: "e279c7", lowered: 3 }
+    voice: { base: slt, pitch: 178 }
   marco:
     look: { head: short5, skin: "d08b5b", clothes: "ffcf77", glasses: glasses4 }
-    voice: { base: rms }
+    voice: { base: rms, pitch: 104 }

@@ -4,19 +4,7 @@ import sharp from "sharp";
 
 import type { Mood } from "@/data/line";
 
-type Choice<Part extends keyof openPeeps.Options> = Extract<
-  openPeeps.Options[Part],
-  unknown[]
->[number];
-
-export type Look = {
-  head: Choice<"head">;
-  skin: string;
-  clothes: string;
-  hair: string;
-  glasses?: Choice<"accessories">;
-  beard?: Choice<"facialHair">;
-};
+import type { Look } from "../source/courseSchemas";
 
 const SIZE = 512;
 
@@ -24,6 +12,7 @@ const SIZE = 512;
 export function drawPortrait(look: Look, mood: Mood): Promise<Buffer> {
   const svg = createAvatar(openPeeps, {
     size: SIZE,
+    translateY: look.lowered,
     face: [mood],
     head: [look.head],
     skinColor: [look.skin],
