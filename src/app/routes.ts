@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabRoutes = {
+  Course: undefined;
+  Cast: undefined;
+  Settings: undefined;
+  Editor: undefined;
+};
+
+export type Routes = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: undefined;
+  ResetPassword: undefined;
+  Placement: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Unit: { unitId: string };
+  Dialogue: { unitId: string };
+  Lesson: { unitId: string; lineId: string };
+  Perform: { unitId: string };
+  Performance: { performanceId: string };
+  RadioPlay: { storyId: string };
+  Character: { characterId: string };
+
+  Cards: undefined;
+  Profile: undefined;
+  Paywall: { unitId?: string } | undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how the library is typed
+    interface RootParamList extends Routes {}
+  }
+}
