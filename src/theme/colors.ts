@@ -62,7 +62,6 @@ function pageColors(family: Family, isDark: boolean) {
     meter: isDark ? family.glow : family.main,
     /** Behind portraits. Their outlines are black, so it never gets very dark. */
     backdrop: isDark ? family.main : family.tint,
-    onBackdrop: isDark ? WHITE : INK,
     lineArt: `${isDark ? family.tint : family.main}99`,
   };
 }
