@@ -6,7 +6,7 @@ import { player } from "../player";
 import { barHeight } from "./level";
 import type { Microphone } from "./microphone";
 
-const METER_BARS = 28;
+const METER_BARS = 16;
 
 /** Why the last hold gave no take. `allowed`: it went on answering the permission prompt. */
 export type RecorderNotice = "unheard" | "allowed" | "denied" | "unavailable";
