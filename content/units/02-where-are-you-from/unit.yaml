@@ -362,7 +362,7 @@ lines:
     words:
       - Not: no (para negar una frase)
       - Rice: { gloss: apellido (también significa arroz), name: true }
-      - It's: es (una cosa)
+      - It's: es
       - Reyes: { gloss: apellido, name: true }
     exercises:
       - type: grammar
