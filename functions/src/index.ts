@@ -1,7 +1,8 @@
 import { initializeApp } from "firebase-admin/app";
 
 import { createFunctions } from "./createFunctions";
+import { configuredVerifiers } from "./stores/configuration";
 
 initializeApp();
 
-module.exports = createFunctions({ verifiers: new Map() });
+module.exports = createFunctions({ verifiers: configuredVerifiers(process.env) });

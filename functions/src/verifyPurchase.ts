@@ -16,6 +16,6 @@ export const createVerifyPurchase = (verifiers: StoreVerifiers) =>
     const purchase = await verifier.checkReceipt(token);
     if (purchase === "invalid" || purchase === "pending") return { verdict: purchase };
     const verdict = await claimPurchase(uid, store, purchase);
-    if (verdict === "active") await verifier.confirmDelivery?.(token);
+    if (verdict === "active") await purchase.confirmDelivery?.();
     return { verdict };
   });

@@ -1,8 +1,12 @@
 /** What a store said of one transaction, and when by the store's own clock. */
 export type Statement = { transactionId: string; status: "active" | "refunded"; statedAt: Date };
 
-/** `accountToken` is null for a purchase made outside the app, as with a promotional code. */
-export type Purchase = Statement & { accountToken: string | null };
+export type Purchase = Statement & {
+  /** Null for a purchase made outside the app, as with a promotional code. */
+  accountToken: string | null;
+  /** Set while the store waits to hear that the buyer has what they paid for. */
+  confirmDelivery?: () => Promise<void>;
+};
 
 export type NoticeRequest = { body: unknown; authorization: string | undefined };
 
@@ -11,8 +15,6 @@ export interface StoreVerifier {
   checkReceipt(token: string): Promise<Purchase | "pending" | "invalid">;
   /** "irrelevant" is a genuine notice that changes nobody's access. */
   checkNotice(request: NoticeRequest): Promise<Statement | "irrelevant" | "invalid">;
-  /** Tells a store that asks for it that the buyer has what they paid for. */
-  confirmDelivery?(token: string): Promise<void>;
 }
 
 /** By the `store` of a receipt. A store that is not here is refused. */
