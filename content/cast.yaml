@@ -6,7 +6,7 @@ characters:
     story: mochila
     role: Estudiante nueva
     look: { head: longBangs, skin: "d08b5b", clothes: "ffcf77" }
-    voice: { base: slt, formants: 1.03, pitch: 200 }
+    voice: { base: slt, formants: 1.04, pitch: 210 }
     voice_label: Voz joven y clara
     sample: Hi! I'm Ana. Nice to meet you.
   ben:
@@ -38,7 +38,7 @@ characters:
     story: cafe
     role: Dueña del café
     look: { head: grayBun, skin: "ae5d29", clothes: "e78276", hair: "e8e1e1", glasses: glasses }
-    voice: { base: slt, formants: 0.94, pitch: 155 }
+    voice: { base: slt, formants: 0.94, pitch: 160 }
     voice_label: Voz cálida y madura
     sample: Good morning! I'm Grace. Come in.
   kate:

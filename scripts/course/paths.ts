@@ -13,3 +13,6 @@ export function builtPaths(content: string) {
     media: path.join(built, "media"),
   };
 }
+
+export const mediaPath = (content: string, key: string): string =>
+  path.join(builtPaths(content).media, path.basename(key));

@@ -1,0 +1,19 @@
+import { unitOf } from "@/rules/publishingUnit";
+
+import { readBuiltCourse } from "./builtCourse";
+import { CONTENT } from "./paths";
+
+const { stories, characters, drafts } = readBuiltCourse(CONTENT);
+const units = drafts.map(unitOf);
+const lines = units.flatMap((unit) => unit.lines);
+
+const tables = {
+  stories,
+  characters,
+  units: units.map(({ lines: _lines, media: _media, ...unit }) => unit),
+  lines: lines.map(({ words: _words, exercises: _exercises, ...line }) => line),
+  words: lines.flatMap((line) => line.words),
+  exercises: lines.flatMap((line) => line.exercises),
+};
+
+console.log(JSON.stringify(tables));
