@@ -21,15 +21,12 @@ function throwawayCredential() {
   });
 }
 
-/** The Admin SDK on a stack's emulators. It passes every security rule. */
+/** Opens the default admin app, which the server's code uses, on a stack's emulators. */
 export function connectAdmin(ports: Ports) {
   enterLocalEnvironment(ports);
-  const settings = { projectId: PROJECT_ID, credential: throwawayCredential() };
-  const app = adminApp.initializeApp(settings, randomUUID());
+  const app = adminApp.initializeApp({ projectId: PROJECT_ID, credential: throwawayCredential() });
   return { auth: adminAuth.getAuth(app), db: adminFirestore.getFirestore(app) };
 }
-
-export type Admin = ReturnType<typeof connectAdmin>;
 
 /** The app's own SDK on a stack's emulators, with nobody signed in. */
 export function connectClient(ports: Ports) {

@@ -2,12 +2,12 @@ import { existsSync } from "node:fs";
 import { rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { localUrl, PROJECT_ID } from "../../dev/stack/addresses";
+import { localUrl } from "../../dev/stack/addresses";
 import { refreshFunctions } from "../../dev/stack/emulators";
 import { onExit, untilInterrupted } from "../../dev/stack/lifetime";
-import { mediaFolderOf } from "../../dev/stack/stack";
 import { startStack } from "../../dev/stack/start";
 import { testStack } from "../emulator/stack";
+import { eraseData } from "../support/emulators";
 
 const { ports, folder } = testStack;
 const keptMarker = path.join(folder, "kept");
@@ -17,14 +17,6 @@ let started: Promise<void> | undefined;
 async function startOrReuse() {
   const isKept = existsSync(keptMarker) && (await fetch(localUrl(ports.hub)).catch(() => null));
   await (isKept ? refreshFunctions(testStack) : startStack(testStack));
-}
-
-async function eraseData() {
-  const project = `emulator/v1/projects/${PROJECT_ID}`;
-  const erase = (url: string) => fetch(url, { method: "DELETE" });
-  await erase(`${localUrl(ports.auth)}/${project}/accounts`);
-  await erase(`${localUrl(ports.firestore)}/${project}/databases/(default)/documents`);
-  await rm(path.join(mediaFolderOf(testStack), "users"), { recursive: true, force: true });
 }
 
 /** Gives a suite running emulators with nothing left over from the one before. */

@@ -45,7 +45,7 @@ export async function runNodeTests(args: string[]): Promise<Tally> {
   const files = args.filter((arg) => !arg.startsWith("-"));
   await prepareStack();
   const exitCode = await runProgram(process.execPath, [
-    ...["--import=tsx", "--test", "--test-force-exit"],
+    ...["--import=tsx", "--test"],
     // One file at a time, since they share the published course.
     "--test-concurrency=1",
     ...["--test-reporter=spec", "--test-reporter-destination=stdout"],

@@ -37,3 +37,12 @@ export async function newClient() {
   await admin.auth.createUser(login);
   return signedInClient(login);
 }
+
+/** The course's media stays, since its files are named by their content. */
+export async function eraseData() {
+  const project = `emulator/v1/projects/${PROJECT_ID}`;
+  const erase = (url: string) => fetch(url, { method: "DELETE" });
+  await erase(`${localUrl(ports.auth)}/${project}/accounts`);
+  await erase(`${localUrl(ports.firestore)}/${project}/databases/(default)/documents`);
+  await storedMedia.remove("users");
+}
