@@ -292,6 +292,7 @@ lines:
     mood: concerned
     caption: Ben toma una mochila.
     en: Ben, this is my bag.
+    stress: [my]
     es: Ben, esta es mi mochila.
     grammar: >-
       **This** señala algo cercano y no cambia: vale por «este», «esta» y «esto». **Is**, que antes
@@ -360,6 +361,7 @@ lines:
     speaker: ana
     mood: smile
     en: My bag is green, too!
+    stress: [too]
     es: ¡Mi mochila también es verde!
     grammar: >-
       En español, «también» suele ir en medio de la frase. En inglés, di primero la frase completa
@@ -399,6 +401,7 @@ lines:
     mood: concerned
     caption: Hay dos mochilas idénticas.
     en: Oh, no. Is this my bag?
+    stress: [this]
     es: Ay, no. ¿Esta es mi mochila?
     grammar: >-
       En español puedes preguntar solo con la entonación. En inglés lo normal es cambiar también el

@@ -260,7 +260,7 @@ lines:
     words:
       - I'm: soy
       - from: de (origen)
-      - Puebla: { gloss: ciudad de México, name: true }
+      - Puebla: { gloss: ciudad mexicana, name: true }
       - Mexico: { gloss: México, name: true }
     video:
       title: ¿De dónde eres?
@@ -324,7 +324,7 @@ lines:
       - Rice: { gloss: apellido (también significa arroz), name: true }
       - is: es
       - from: de (origen)
-      - Puebla: { gloss: ciudad de México, name: true }
+      - Puebla: { gloss: ciudad mexicana, name: true }
       - too: también
     exercises:
       - type: comprehension
@@ -391,7 +391,7 @@ lines:
     es: ¡Ah! ¿Cómo se escribe?
     grammar: >-
       Apréndela entera: **how do you spell it?** pide que te digan una palabra letra por letra.
-      **Do** no se traduce; solo avisa de que es una pregunta.
+      **Do** no se traduce; solo avisa que es una pregunta.
     pattern:
       - "How | **do** | you | spell | it?"
     pronunciation: >-
@@ -454,6 +454,7 @@ lines:
     mood: concerned
     caption: Ben sale corriendo con una mochila verde.
     en: Ben, wait! Is that your bag?
+    stress: [your]
     es: ¡Ben, espera! ¿Esa es tu mochila?
     grammar: >-
       *This* señala lo que tienes cerca; **that**, lo que está más lejos: «ese», «esa» o «eso». Ben

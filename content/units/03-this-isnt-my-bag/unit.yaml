@@ -203,6 +203,7 @@ lines:
     speaker: daniel
     mood: suspicious
     en: Is that your name on the notebook?
+    stress: [your]
     es: ¿Es tu nombre el que está en el cuaderno?
     grammar: >-
       El nombre está escrito en la tapa, por fuera: por eso Daniel dice **on**. Si estuviera en las
@@ -243,6 +244,7 @@ lines:
     mood: concerned
     caption: En la tapa hay tres letras.
     en: Ben! This isn't my bag. It's his bag!
+    stress: [my, his]
     es: ¡Ben! Esta no es mi mochila. ¡Es la de él!
     grammar: >-
       **Isn't** es *is not*. **His** es «su» solo cuando el dueño es «él». Si ese «su» quiere decir
@@ -286,7 +288,7 @@ lines:
           tiles: "**Are** | these | your | books?"
     exercises:
       - type: grammar
-        prompt: Hablas de las llaves de Ben. ¿Cómo dices «Son sus llaves»?
+        prompt: Le hablas a Daniel de las llaves de Ben. ¿Cómo dices «Son sus llaves»?
         answer: They're his keys.
         wrong:
           They're your keys.: >-
@@ -310,6 +312,7 @@ lines:
     speaker: daniel
     mood: calm
     en: Is his phone number in the notebook, too?
+    stress: [phone, too]
     es: ¿Su número de teléfono también está en el cuaderno?
     grammar: >-
       «Número de teléfono» se dice al revés y sin «de»: **phone number**. La última palabra dice
@@ -476,6 +479,7 @@ lines:
     speaker: daniel
     mood: smile
     en: Yes, but with me, only English. That's the plan.
+    stress: [me]
     es: Sí, pero conmigo, solo inglés. Ese es el plan.
     grammar: >-
       «Conmigo» son dos palabras: **with me**. Igual se forman *with you*, «contigo», y *with him*,

@@ -47,7 +47,7 @@ lines:
       - class: clase
     exercises:
       - type: grammar
-        prompt: Llamas a tu vecino y quieres decir «Habla Ana». ¿Qué dices?
+        prompt: Ana llama a su vecino. ¿Cómo le dice «Habla Ana»?
         answer: This is Ana.
         wrong:
           Is Ana.: >-
@@ -289,6 +289,7 @@ lines:
     speaker: ana
     mood: calm
     en: Yes, I do. What time are you free tomorrow?
+    stress: [free]
     es: Sí, lo conozco. ¿A qué hora estás libre mañana?
     grammar: >-
       «¿A qué hora?» se dice **what time**, sin traducir la «a». El inglés tiene dos palabras para
@@ -338,14 +339,15 @@ lines:
     speaker: ben
     mood: smile
     en: At nine o'clock. The coffee is on me.
+    stress: [me]
     es: A las nueve. Yo invito el café.
     grammar: >-
       «A las» se dice **at**, sin *the*. **O'clock** se añade solo a las horas sin minutos. Para
-      invitar, apréndete esta frase entera: **it's on me**, «yo pago».
+      invitar, nombra la cosa y añade **is on me**: «corre por mi cuenta».
     pattern:
       - "**At** | nine | o'clock."
     pronunciation: >-
-      **Coffee**, la bebida, lleva la fuerza al principio: «káfi». Así no se confunde con *cafe*,
+      **Coffee**, la bebida, lleva la fuerza al principio: «kófi». Así no se confunde con *cafe*,
       el lugar, que suena «kaféi».
     chunks: [The coffee is on me, At nine o'clock]
     words:
@@ -455,7 +457,7 @@ lines:
       - Wait: esperar
       - Please: por favor
       - don't: no (delante de un verbo)
-      - read: { gloss: leer, arpabet: R IY1 D }
+      - read: leer
       - my: mi, mis
       - notebook: cuaderno
     exercises:
@@ -477,6 +479,7 @@ lines:
     mood: cute
     caption: El cuaderno está abierto en la última página.
     en: Too late. I really love your songs.
+    stress: [love]
     es: Demasiado tarde. De verdad me encantan tus canciones.
     grammar: >-
       «Me encantan» se dice empezando por quien lo siente: **I love**. Sirve para personas y para
@@ -520,6 +523,7 @@ lines:
     mood: suspicious
     caption: A Ben se le cae algo. Suena como una guitarra.
     en: What songs? I don't write songs. Bye!
+    stress: [what, write]
     es: ¿Qué canciones? Yo no escribo canciones. ¡Adiós!
     grammar: >-
       Para decir que no haces algo, pon **don't** entre **I** y el verbo. No te olvides de **I**:

@@ -11,7 +11,8 @@ title_es: Un café grande, por favor
 premise: Invita Ben. Solo falta que llegue.
 recap: >-
   Ben tiene la mochila de Ana, con sus llaves y su dinero. Prometió devolvérsela a las nueve en el
-  café de la esquina, y además invitar. Ella ya sabe su secreto, el cuaderno de canciones.
+  café de la esquina, y además invitar. Le rogó que no leyera su cuaderno de canciones, pero ya era
+  tarde.
 teaser: >-
   Ana dibuja en una servilleta para pasar el rato. No sabe que alguien mira por encima de su
   hombro.
@@ -408,6 +409,7 @@ lines:
     mood: suspicious
     caption: Grace se fija en la mochila verde.
     en: Wait, I know that bag. Is your friend Ben?
+    stress: [know]
     es: Espera, yo conozco esa mochila. ¿Tu amigo es Ben?
     grammar: >-
       **That** puede ir solo, como en *Is that your bag?*, o justo delante de la cosa: **that
@@ -449,6 +451,7 @@ lines:
     speaker: ana
     mood: tired
     en: Yes! My money is with him. I'm so sorry.
+    stress: [him]
     es: ¡Sí! Mi dinero lo tiene él. Lo siento mucho.
     grammar: >-
       **Money** va con **is**, aunque sean muchos dólares, igual que «el dinero está». Después de
@@ -488,6 +491,7 @@ lines:
     speaker: grace
     mood: smile
     en: Don't worry, he's always late. Eat your cake.
+    stress: [always]
     es: No te preocupes, él siempre llega tarde. Cómete el pastel.
     grammar: >-
       **He's** es *he is*. En inglés, «llegar tarde» se dice como «estar tarde»: **he's late**.

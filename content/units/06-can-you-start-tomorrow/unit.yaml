@@ -128,6 +128,7 @@ lines:
     mood: smile
     caption: Ben señala la mochila que Ana cargó toda la mañana.
     en: Yes, I can. My card is in that bag.
+    stress: [that]
     es: Sí, puedo. Mi tarjeta está en esa mochila.
     grammar: >-
       La respuesta corta repite la palabra que abrió la pregunta. A *do you* respondes *yes, I do*;
@@ -226,7 +227,7 @@ lines:
     words:
       - "Yes": sí
       - I: yo
-      - can: { gloss: saber (hacer algo), arpabet: K AH0 N }
+      - can: saber (hacer algo)
       - draw: dibujar
       - but: pero
       - I: yo
@@ -362,8 +363,8 @@ lines:
     pattern:
       - "I need help | **in** | the morning."
     pronunciation: >-
-      Todos los días llevan la fuerza al principio: **Monday** suena «mándei» y **Friday**,
-      «fráidei». En **help**, sopla la «h» y cierra los labios en la «p».
+      Los nombres de los días llevan la fuerza al principio: **Monday** suena «mándei» y
+      **Friday**, «fráidei». En **help**, sopla la «h» y cierra los labios en la «p».
     chunks: [Monday to Friday, I need help in the morning]
     words:
       - I: yo
@@ -493,7 +494,7 @@ lines:
     pattern:
       - "I can't | **get up** | before nine."
     pronunciation: >-
-      Une **get up**: entre vocales, la «t» suena como la «r» suave de «cara», «guerap». **Before**
+      Une **get up**: entre vocales, la «t» suena como la «r» suave de «cara», «gueráp». **Before**
       lleva la fuerza al final: «bifór».
     chunks: [before nine, I can't get up before nine]
     words:
@@ -529,6 +530,7 @@ lines:
     mood: suspicious
     caption: Afuera, un hombre se arregla la corbata antes de entrar.
     en: I can! Is that our teacher at the door?
+    stress: [I]
     es: ¡Yo sí! ¿Ese que está en la puerta es nuestro profesor?
     grammar: >-
       **Our** vale por «nuestro», «nuestra» y sus plurales. **At** también marca un lugar: **at the

@@ -178,6 +178,7 @@ lines:
     speaker: ana
     mood: cute
     en: He smiles when you bring it to his table.
+    stress: [you]
     es: Sonríe cuando usted se lo lleva a la mesa.
     grammar: >-
       **When**, «cuando», une dos frases, y cada una dice quién hace qué. **He smiles** lleva «s» y
@@ -440,6 +441,7 @@ lines:
     speaker: ana
     mood: calm
     en: My mother calls every night. Do you call her?
+    stress: [her]
     es: Mi madre llama todas las noches. ¿Usted la llama a ella?
     grammar: >-
       **My mother** es «ella», y por eso **calls** lleva «s». El «la» de «la llama» es **her** y va
@@ -532,6 +534,7 @@ lines:
     mood: concerned
     caption: El cartero deja un sobre con un sello rojo.
     en: Grace, this letter is for you. From the bank.
+    stress: [you]
     es: Grace, esta carta es para usted. Del banco.
     grammar: >-
       **For** dice para quién es algo, y **from**, de quién viene. Una carta es **a letter**; no la

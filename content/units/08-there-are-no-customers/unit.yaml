@@ -136,6 +136,7 @@ lines:
     speaker: ben
     mood: cute
     en: There's one customer. Me! And sometimes I pay.
+    stress: [one, me]
     es: Hay un cliente. ¡Yo! Y a veces pago.
     grammar: >-
       Con una sola cosa o persona, «hay» es **there's**, de *there is*. Cuando «yo» va solo, sin
@@ -372,7 +373,7 @@ lines:
       - shy: tímido, tímida
       - She: ella
       - needs: necesita
-      - you: tú, usted
+      - you: te, ti
     exercises:
       - type: translation
         prompt: Te necesitamos.
@@ -394,6 +395,7 @@ lines:
     speaker: ben
     mood: tired
     en: Because my music is good, but my words aren't.
+    stress: [music, words]
     es: Porque mi música es buena, pero mis letras no.
     grammar: >-
       En español puedes acabar con «mis letras no». En inglés hace falta el verbo, **aren't**, pero
@@ -497,7 +499,7 @@ lines:
       - A: un, una
       - poem: poema
       - with: con
-      - "no": "no"
+      - "no": ningún, nada de
       - name: nombre
       - I: yo
       - can: poder
@@ -520,6 +522,7 @@ lines:
   - id: posters
     speaker: ana
     mood: smile
+    caption: Ana mira el té frío y se guarda una sospecha.
     en: Saturday at eight! Now, where can we make posters?
     es: ¡El sábado a las ocho! Y ahora, ¿dónde podemos hacer carteles?
     grammar: >-
