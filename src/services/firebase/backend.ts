@@ -1,0 +1,61 @@
+import type { Auth } from "firebase/auth";
+import { doc, getDoc, type Firestore } from "firebase/firestore/lite";
+import { httpsCallable, type Functions } from "firebase/functions";
+import { z } from "zod";
+
+import { Failure } from "@/data/failure";
+import type { Backend, Remote } from "@/services/backend";
+
+import { createAccounts } from "./accounts";
+import { request } from "./errors";
+import { fetchChanges, pushRecords } from "./records";
+
+export type FirebaseClients = { auth: Auth; firestore: Firestore; functions: Functions };
+
+function checked<T>(schema: z.ZodType<T>, data: unknown): T {
+  const result = schema.safeParse(data);
+  if (!result.success) throw new Failure("refused", result.error);
+  return result.data;
+}
+
+export function createBackend({ auth, firestore, functions }: FirebaseClients): Backend {
+  const call: Remote["call"] = async (name, data, schema) =>
+    checked(schema, (await httpsCallable(functions, name)(data)).data);
+
+  const read: Remote["read"] = async (path, schema) => {
+    const snapshot = await getDoc(doc(firestore, path));
+    return snapshot.exists() ? checked(schema, snapshot.data()) : null;
+  };
+
+  function remoteFor(uid: string): Remote {
+    async function signedInUser() {
+      await auth.authStateReady();
+      if (auth.currentUser?.uid !== uid) throw new Failure("signed_out");
+      return auth.currentUser;
+    }
+    const asUser = <T>(send: () => Promise<T>) => request(() => signedInUser().then(send));
+
+    return {
+      read: (path, schema) => asUser(() => read(path, schema)),
+      call: (name, data, schema) => asUser(() => call(name, data, schema)),
+      push: (records) => asUser(() => pushRecords(firestore, uid, records)),
+      changes: (kind, since) =>
+        signedInUser().then(() => fetchChanges(firestore, uid, kind, since)),
+      isEditor: () =>
+        request(async () => {
+          // A new claim shows only in a new token.
+          const { claims } = await (await signedInUser()).getIdTokenResult(true);
+          return claims.role === "editor";
+        }),
+    };
+  }
+
+  return {
+    accounts: createAccounts(auth),
+    remoteFor,
+    async accountExists(uid) {
+      const answer = z.object({ exists: z.boolean() });
+      return (await request(() => call("accountExists", { uid }, answer))).exists;
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { FirebaseError } from "firebase/app";
+import pTimeout from "p-timeout";
+
+import { Failure, type FailureKind } from "@/data/failure";
+import type { AuthProblem } from "@/services/backend";
+
+const FAILURES: Record<string, FailureKind> = {
+  // A request that never arrives is `internal` in Functions and `unknown` in Firestore Lite.
+  internal: "offline",
+  unknown: "offline",
+  unavailable: "offline",
+  cancelled: "offline",
+  "network-request-failed": "offline",
+  "deadline-exceeded": "busy",
+  "resource-exhausted": "busy",
+  "too-many-requests": "busy",
+  "internal-error": "busy",
+  aborted: "busy",
+  unauthenticated: "signed_out",
+  "user-token-expired": "signed_out",
+  "user-disabled": "signed_out",
+  "permission-denied": "denied",
+  "not-found": "not_found",
+};
+
+const AUTH_PROBLEMS: Record<string, AuthProblem> = {
+  "invalid-credential": "wrong_credentials",
+  "user-not-found": "wrong_credentials",
+  "wrong-password": "wrong_credentials",
+  "missing-password": "wrong_credentials",
+  "email-already-in-use": "email_in_use",
+  "invalid-email": "invalid_email",
+  "missing-email": "invalid_email",
+  "weak-password": "weak_password",
+  "password-does-not-meet-requirements": "weak_password",
+  "too-many-requests": "too_many_attempts",
+  "user-disabled": "disabled",
+  "network-request-failed": "offline",
+};
+
+/** An error's code, without the "auth/" or "functions/" before it. */
+export const codeOf = (error: unknown): string =>
+  error instanceof FirebaseError ? error.code.replace(/^\w+\//, "") : "";
+
+export const authProblemOf = (error: unknown): AuthProblem =>
+  AUTH_PROBLEMS[codeOf(error)] ?? "unknown";
+
+function failureOf(error: unknown): Failure {
+  if (error instanceof Failure) return error;
+  // A reply cut short, or a Wi-Fi portal's page in its place, fails outside the SDK's own errors.
+  if (!(error instanceof FirebaseError)) return new Failure("offline", error);
+  return new Failure(FAILURES[codeOf(error)] ?? "refused", error);
+}
+
+/** Firestore Lite sets no deadline of its own. This is the one that callable functions have. */
+const DEADLINE_MS = 70_000;
+
+/** Runs a request so that it always ends, and fails only with a `Failure`. */
+export async function request<T>(send: () => Promise<T>): Promise<T> {
+  try {
+    return await pTimeout(send(), { milliseconds: DEADLINE_MS, message: new Failure("busy") });
+  } catch (error) {
+    throw failureOf(error);
+  }
+}

@@ -1,0 +1,53 @@
+import type { Catalog } from "@/data/catalog";
+import type { Identity } from "@/data/local";
+import { unitHeadSchema, type Unit } from "@/data/unit";
+import { newUser } from "@/rules/learner";
+import type { Services } from "@/services/services";
+import { openAccountStorage } from "@/storage/accountStorage";
+import type { KeyValueStore } from "@/storage/tables";
+
+import { catalogLoaded, unitLoaded } from "./course/slice";
+import { recordsArrived } from "./learner/slice";
+import { createAccount } from "./session/account";
+import { previewOpened } from "./session/slice";
+import { createStore } from "./store";
+
+const forgetful: KeyValueStore = {
+  getAllKeys: async () => [],
+  multiGet: async () => [],
+  multiSet: async () => {},
+  multiRemove: async () => {},
+};
+
+/** The course up to the draft, which stands last and needs no purchase. */
+function catalogEndingIn(unit: Unit, catalog: Catalog): Catalog {
+  const summary = {
+    ...unitHeadSchema.parse(unit),
+    is_free: true,
+    line_ids: unit.lines.map((line) => line.id),
+    media_bytes: 0,
+  };
+  const earlier = catalog.units.filter(({ id, order }) => id !== unit.id && order < unit.order);
+  return { ...catalog, units: [...earlier, summary] };
+}
+
+/**
+ * A store in which an editor tries a draft as a new learner would. It runs no background jobs,
+ * so nothing is synced, uploaded or queued; `close` removes the takes recorded in it.
+ */
+export function createPreviewStore(
+  services: Services,
+  { editor, unit, catalog }: { editor: Identity; unit: Unit; catalog: Catalog },
+) {
+  const store = createStore({ ...services, storage: forgetful, mediaStore: undefined });
+  const local = openAccountStorage(forgetful, services.files, `${editor.uid}/preview`);
+  const user = { ...newUser(editor, new Date().toISOString()), opened_unit_ids: [unit.id] };
+  store.dispatch((dispatch, _getState, { session }) => {
+    session.account = { ...createAccount(services, editor), local };
+    dispatch(previewOpened(editor));
+    dispatch(catalogLoaded(catalogEndingIn(unit, catalog)));
+    dispatch(unitLoaded(unit));
+    dispatch(recordsArrived([{ kind: "users", id: user.id, data: user }]));
+  });
+  return { store, close: local.wipe };
+}

@@ -1,0 +1,26 @@
+import type { Identity } from "@/data/local";
+import type { TakeScore } from "@/data/scoring";
+import type { Unit } from "@/data/unit";
+import type { Services } from "@/services/services";
+import { sharedByKey } from "@/services/sharedByKey";
+import type { Worker } from "@/services/worker";
+import { openAccountStorage } from "@/storage/accountStorage";
+
+export type JobName = "refresh" | "outbox" | "echo" | "scores" | "uploads" | "downloads";
+
+export type Account = ReturnType<typeof createAccount>;
+
+/** What exists only while one account is signed in. */
+export function createAccount({ backend, storage, files }: Services, identity: Identity) {
+  const workers = new Map<JobName, Worker>();
+  return {
+    ...identity,
+    remote: backend.remoteFor(identity.uid),
+    local: openAccountStorage(storage, files, identity.uid),
+    workers,
+    wake: (job: JobName, delayMs?: number) => workers.get(job)?.wake(delayMs),
+    unitRequests: sharedByKey<Unit>(),
+    scoreRequests: sharedByKey<TakeScore | null>(),
+    uploads: sharedByKey<void>(),
+  };
+}

@@ -1,0 +1,39 @@
+import type { z } from "zod";
+
+import type { AuthProblem } from "@/services/backend";
+import { selectPreferences } from "@/state/device/slice";
+import { accountThunk, type AppThunk } from "@/state/thunk";
+
+import { switchAccount } from "./switchAccount";
+
+type Credentials = { email: string; password: string };
+
+/** Gives null when it worked. The session then follows by itself. */
+type AuthThunk = AppThunk<Promise<AuthProblem | null>>;
+
+export const signUp =
+  ({ email, password }: Credentials): AuthThunk =>
+  (_dispatch, _getState, { backend }) =>
+    backend.accounts.signUp(email.trim(), password);
+
+export const signIn =
+  ({ email, password }: Credentials): AuthThunk =>
+  (_dispatch, _getState, { backend }) =>
+    backend.accounts.signIn(email.trim(), password);
+
+export const resetPassword =
+  (email: string): AuthThunk =>
+  (_dispatch, getState, { backend }) =>
+    backend.accounts.resetPassword(email.trim(), selectPreferences(getState()).language);
+
+/** Unsent work stays on the device for this account's next sign-in. */
+export const signOut =
+  (): AppThunk =>
+  async (dispatch, _getState, { backend }) => {
+    await backend.accounts.signOut();
+    await dispatch(switchAccount(null));
+  };
+
+/** Calls a Cloud Function as the signed-in account. Rejects with a `Failure`. */
+export const call = <T>(name: string, data: unknown, schema: z.ZodType<T>) =>
+  accountThunk(({ remote }) => remote.call(name, data, schema));

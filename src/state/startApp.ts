@@ -1,0 +1,39 @@
+import { localDay } from "@/rules/days";
+import { deviceTables } from "@/storage/deviceStorage";
+
+import { clockTicked, connectionChanged, selectIsOnline } from "./device/slice";
+import { deviceLoaded } from "./events";
+import { forgetDeletedAccounts } from "./session/deletion";
+import { switchAccount } from "./session/switchAccount";
+import { syncNow } from "./sync/thunks";
+import type { AppThunk } from "./thunk";
+
+const readClock = () => clockTicked({ now: new Date().toISOString(), today: localDay(new Date()) });
+
+const watchSurroundings = (): AppThunk<void> => (dispatch, getState, services) => {
+  const { surroundings, session } = services;
+  surroundings.watchMinutes(() => dispatch(readClock()));
+  surroundings.watchConnection((connection) => {
+    if (connection === getState().device.connection) return;
+    dispatch(connectionChanged(connection));
+    if (selectIsOnline(getState())) dispatch(syncNow());
+  });
+  surroundings.watchForeground((isInForeground) => {
+    dispatch(readClock());
+    if (isInForeground) dispatch(syncNow());
+    else session.account?.wake("outbox");
+  });
+};
+
+/** Opens the last account from the device alone, and only then listens to Firebase Auth. */
+export const startApp = (): AppThunk => async (dispatch, _getState, services) => {
+  dispatch(readClock());
+  dispatch(watchSurroundings());
+  const rows = await deviceTables(services.storage).load();
+  dispatch(deviceLoaded(rows));
+  await dispatch(switchAccount(rows.session.current ?? null));
+  services.backend.accounts.watch(async (identity) => {
+    await dispatch(switchAccount(identity));
+    await dispatch(forgetDeletedAccounts());
+  });
+};

@@ -1,0 +1,61 @@
+import { Failure } from "@/data/failure";
+import { recordKey, type LearnerRecord } from "@/data/records";
+import { selectIsOnline } from "@/state/device/slice";
+import { saveOrWarn } from "@/state/device/thunks";
+import { recordsChanged } from "@/state/events";
+import { recordsArrived } from "@/state/learner/slice";
+import { accountThunk, type AppThunk } from "@/state/thunk";
+
+import { changeRefused, changesConfirmed } from "./slice";
+
+/** Firestore's rules may look up only 20 documents for one transaction. */
+const BATCH_SIZE = 10;
+const SOON_MS = 300;
+/** A line's steps come seconds apart, so waiting turns several writes into one. */
+const MID_LINE_MS = 20_000;
+const ECHO_MS = 2_000;
+
+const isMidLine = (record: LearnerRecord) => record.kind === "progress" && !record.data.mastered;
+
+/** The one way to change a learner's records: show them, save them, then have them sent. */
+export const commit = (records: LearnerRecord[]) =>
+  accountThunk(async ({ dispatch, local, wake }) => {
+    if (records.length === 0) return;
+    dispatch(recordsChanged(records));
+    const rows = Object.fromEntries(records.map((record) => [recordKey(record), record]));
+    await dispatch(saveOrWarn(local.tables.set("outbox", rows)));
+    wake("outbox", records.every(isMidLine) ? MID_LINE_MS : SOON_MS);
+  });
+
+const deliver = (batch: LearnerRecord[]) =>
+  accountThunk(async ({ dispatch, getState, remote, local, wake }) => {
+    const merged = await remote.push(batch);
+    dispatch(recordsArrived(merged));
+    await local.archive.add(merged);
+    // A record that changed again while it travelled stays for the next round.
+    const done = batch.filter((record) => getState().sync.outbox[recordKey(record)] === record);
+    dispatch(changesConfirmed(done));
+    await Promise.all(done.map((record) => local.tables.remove("outbox", recordKey(record))));
+    wake("echo", ECHO_MS);
+    if (batch.some(({ kind }) => kind === "performances")) wake("uploads");
+  });
+
+const send = (batch: LearnerRecord[]): AppThunk =>
+  accountThunk(async ({ dispatch }) => {
+    try {
+      await dispatch(deliver(batch));
+    } catch (error) {
+      if (!(error instanceof Failure) || error.isTemporary) throw error;
+      if (batch.length === 1) return void dispatch(changeRefused(recordKey(batch[0]!)));
+      // A batch is refused as a whole, so find out which of its records is at fault.
+      for (const record of batch) await dispatch(send([record]));
+    }
+  });
+
+export const drainOutbox = () =>
+  accountThunk(async ({ dispatch, getState }) => {
+    if (!selectIsOnline(getState())) return;
+    const { outbox, refused } = getState().sync;
+    const waiting = Object.values(outbox).filter((record) => !refused[recordKey(record)]);
+    while (waiting.length > 0) await dispatch(send(waiting.splice(0, BATCH_SIZE)));
+  });

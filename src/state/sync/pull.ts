@@ -1,0 +1,69 @@
+import { failureKindOf } from "@/data/failure";
+import { entitlementSchema, userSchema } from "@/data/learner";
+import { FOLLOWED_KINDS, type FollowedKind, type LearnerRecord } from "@/data/records";
+import { newUser } from "@/rules/learner";
+import { isSameData } from "@/rules/merge";
+import { saveOrWarn } from "@/state/device/thunks";
+import { selectUser } from "@/state/learner/selectors";
+import { recordsArrived } from "@/state/learner/slice";
+import { accountFailed, accountRequested, grantsArrived, type Grants } from "@/state/session/slice";
+import { accountThunk } from "@/state/thunk";
+
+import { commit } from "./outbox";
+import { collectionRequested } from "./slice";
+
+const pullCollection = (kind: FollowedKind) =>
+  accountThunk(async ({ dispatch, remote, local: { archive } }) => {
+    dispatch(collectionRequested(kind));
+    const { records, cursor } = await remote.changes(kind, await archive.cursor(kind));
+    if (!cursor) return;
+    dispatch(recordsArrived(records));
+    // The cursor moves only once what lies before it is safe.
+    await dispatch(saveOrWarn(archive.add(records).then(() => archive.saveCursor(kind, cursor))));
+  });
+
+/** Reads back what this device has just written, so that the next launch does not have to. */
+export const pullEcho = () =>
+  accountThunk(async ({ dispatch, getState }) => {
+    const kinds = FOLLOWED_KINDS.filter((kind) => getState().sync.written[kind]);
+    await Promise.all(kinds.map((kind) => dispatch(pullCollection(kind))));
+  });
+
+const keepGrants = (grants: Partial<Grants>) =>
+  accountThunk(async ({ dispatch, getState, local }) => {
+    dispatch(grantsArrived(grants));
+    await dispatch(saveOrWarn(local.tables.set("grants", { current: getState().session.grants })));
+  });
+
+export const pullEntitlement = () =>
+  accountThunk(async ({ dispatch, remote, uid }) => {
+    const entitlement = await remote.read(`entitlements/${uid}`, entitlementSchema);
+    await dispatch(keepGrants({ entitlement }));
+  });
+
+const keepUser = (record: LearnerRecord) =>
+  accountThunk(async ({ dispatch, getState, local }) => {
+    if (isSameData(record.data, selectUser(getState()))) return;
+    await dispatch(saveOrWarn(local.archive.add([record])));
+    dispatch(recordsArrived([record]));
+  });
+
+/** Fetches what changed for this account. Its User comes last, as that makes a session ready. */
+export const pullAccount = () =>
+  accountThunk(async ({ dispatch, getState, remote, uid, email }) => {
+    dispatch(accountRequested());
+    try {
+      const [stored] = await Promise.all([
+        remote.read(`users/${uid}`, userSchema.omit({ role: true })),
+        remote.isEditor().then((isEditor) => dispatch(keepGrants({ isEditor }))),
+        dispatch(pullEntitlement()),
+        ...FOLLOWED_KINDS.map((kind) => dispatch(pullCollection(kind))),
+      ]);
+      if (stored) return await dispatch(keepUser({ kind: "users", id: uid, data: stored }));
+      const data = selectUser(getState()) ?? newUser({ uid, email }, new Date().toISOString());
+      await dispatch(commit([{ kind: "users", id: uid, data }]));
+    } catch (error) {
+      dispatch(accountFailed(failureKindOf(error)));
+      throw error;
+    }
+  });

@@ -1,0 +1,11 @@
+import type { AppThunk } from "@/state/thunk";
+
+import { refusalsCleared } from "./slice";
+
+/** Fetches what is new and sends all that is waiting, refused changes too, without delay. */
+export const syncNow =
+  (): AppThunk<void> =>
+  (dispatch, _getState, { session }) => {
+    dispatch(refusalsCleared());
+    session.account?.workers.forEach((worker) => worker.restart());
+  };

@@ -1,0 +1,52 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { BestTake, LateScore, PendingTake } from "@/data/local";
+import { accountOpened } from "@/state/events";
+
+/** A step's take stays playable while one of its words is practised alone. */
+type Slot = "step" | "word";
+
+type TakesState = {
+  pending: Record<string, PendingTake>;
+  /** By line id. */
+  best: Record<string, BestTake>;
+  late: Record<string, LateScore>;
+  /** The paths of the takes that the drill may still be showing. */
+  latest: Partial<Record<Slot, string>>;
+};
+
+const initialState: TakesState = { pending: {}, best: {}, late: {}, latest: {} };
+
+export const takesSlice = createSlice({
+  name: "takes",
+  initialState,
+  reducers: {
+    takeRecorded(state, { payload }: PayloadAction<{ slot: Slot; path: string }>) {
+      state.latest[payload.slot] = payload.path;
+    },
+    takeLeftPending(state, { payload }: PayloadAction<PendingTake>) {
+      state.pending[payload.id] = payload;
+    },
+    takeSettled(state, { payload: id }: PayloadAction<string>) {
+      delete state.pending[id];
+    },
+    bestTakeMade(state, { payload }: PayloadAction<{ lineId: string; take: BestTake }>) {
+      state.best[payload.lineId] = payload.take;
+    },
+    lateScoreArrived(state, { payload }: PayloadAction<LateScore>) {
+      state.late[payload.line_id] = payload;
+    },
+    lateScoreSeen(state, { payload: lineId }: PayloadAction<string>) {
+      delete state.late[lineId];
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(accountOpened, (state, { payload: { rows } }) => {
+      state.pending = rows.pendingTakes;
+      state.best = rows.bestTakes;
+      state.late = rows.lateScores;
+    }),
+});
+
+export const { takeRecorded, takeLeftPending, takeSettled, bestTakeMade } = takesSlice.actions;
+export const { lateScoreArrived, lateScoreSeen } = takesSlice.actions;

@@ -1,0 +1,48 @@
+import type { ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
+import type PQueue from "p-queue";
+
+import { Failure } from "@/data/failure";
+import type { Services } from "@/services/services";
+
+import type { RootState } from "./reducer";
+import type { Account } from "./session/account";
+
+/** The services, and what one store has running. */
+export type ThunkExtra = Services & {
+  session: { account: Account | null; turns: PQueue };
+};
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  ThunkExtra,
+  UnknownAction
+>;
+
+type AccountContext = Account & {
+  dispatch: AppDispatch;
+  getState: () => RootState;
+  services: Services;
+};
+
+/**
+ * A thunk that works for the account signed in when it starts. Once that account is closed, its
+ * `dispatch` and `getState` throw, so a slow answer can never land in the next account's state.
+ */
+export const accountThunk =
+  <Result>(work: (context: AccountContext) => Promise<Result>): AppThunk<Promise<Result>> =>
+  async (dispatch, getState, services) => {
+    const { account } = services.session;
+    if (!account) throw new Failure("signed_out");
+    const whileOpen = <T>(step: () => T): T => {
+      if (services.session.account !== account) throw new Failure("signed_out");
+      return step();
+    };
+    return work({
+      ...account,
+      services,
+      getState: () => whileOpen(getState),
+      dispatch: (action: UnknownAction | AppThunk<unknown>) => whileOpen(() => dispatch(action)),
+    });
+  };
