@@ -21,7 +21,7 @@ teaches:
   sounds: boat/bought; consonant clusters
 facts:
   ana: Conoció el río de Riverton por accidente, buscando una oficina.
-  daniel: Trabaja en una pequeña editorial, al lado del banco. Sus planes casi nunca fallan.
+  daniel: Su oficina está al lado del banco. Por una amiga, es capaz de abrirla de noche.
 lines:
   - id: printer
     speaker: ana
@@ -248,19 +248,19 @@ lines:
     mood: suspicious
     caption: Pasa un camión.
     en: Say it again, please. I turn left, right?
-    es: Repítelo, por favor. Giro a la izquierda, ¿verdad?
+    es: Dilo otra vez, por favor. Giro a la izquierda, ¿verdad?
     grammar: >-
       Para comprobar que entendiste, repite la indicación con **I** delante y añade **right?** al
       final. Aquí significa «¿verdad?», no «derecha».
     pattern:
       - "I | turn | left, | **right?**"
     pronunciation: >-
-      Termina **left** con sus dos consonantes, *f* y *t*, sin vocal detrás. Haz una pausa y sube la
-      voz en **right**.
+      Termina **left** con sus dos consonantes, *f* y *t*, sin vocal detrás. Haz una pausa y sube el
+      tono en **right**.
     chunks: ["I turn left, right", "Say it again, please"]
     words:
       - Say: decir
-      - it: eso (la cosa de la que se habla)
+      - it: lo, la
       - again: otra vez
       - please: por favor
       - I: yo
@@ -310,7 +310,7 @@ lines:
           Que Ana siga derecho.: >-
             «Derecho» es **straight**. Aquí **right** es «correcto».
       - type: translation
-        prompt: Camina cuatro cuadras.
+        prompt: ¡Camina cuatro cuadras!
         answer: Walk four blocks.
         also:
           - Walk for four blocks.
@@ -324,12 +324,12 @@ lines:
   - id: boats
     speaker: ana
     mood: concerned
-    caption: Ana entiende «¡a la derecha!» y obedece.
+    caption: Ana cree que le dijo «¡a la derecha!» y obedece.
     en: I don't see a bank. I see boats.
     es: No veo ningún banco. Veo botes.
     grammar: >-
-      En español niegas dos veces: «no veo ningún». En inglés basta una: después de **don't** va
-      **a** o *any*, pero no *no*.
+      En español niegas dos veces: «no veo ningún». En inglés basta una. **Don't** ya niega, así que
+      después va **a** o *any*.
     pattern:
       - "I | **don't** | see | a bank."
     pronunciation: >-

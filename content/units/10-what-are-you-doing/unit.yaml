@@ -73,8 +73,8 @@ lines:
     pattern:
       - "I'm | **practicing.**"
     pronunciation: >-
-      **-ing** nunca lleva la fuerza. Ponla al principio de las dos palabras y deja el final suave:
-      «prák-ti-sing», «míi-ring».
+      La terminación **-ing** nunca lleva la fuerza. Ponla al principio de las dos palabras y deja
+      el final suave: «prák-ti-sing», «míi-ring».
     chunks: [for the meeting, I'm practicing for the meeting]
     words:
       - Kate: { gloss: nombre de persona, name: true }
@@ -127,6 +127,7 @@ lines:
     mood: suspicious
     caption: Detrás de Daniel siguen saliendo hojas.
     en: The printer is working, too. What's it printing?
+    stress: [too]
     es: La impresora también está trabajando. ¿Qué está imprimiendo?
     grammar: >-
       Con una cosa se usa **is**: **the printer is working**. En la pregunta no puede faltar **it**,
@@ -134,8 +135,8 @@ lines:
     pattern:
       - "What's | **it** | printing?"
     pronunciation: >-
-      En **working** no hay «o». Pasa de la *w* directo a la *r*, con la lengua hacia atrás y sin
-      tocar el paladar.
+      En **working** no suena una «o». Pasa de la *w* directo a la *r*, con la lengua hacia atrás y
+      sin tocar el paladar.
     chunks: [What's it printing, "The printer is working, too"]
     words:
       - The: el, la, los, las
@@ -197,6 +198,8 @@ lines:
           - I'm printing out posters.
           - I'm printing out some posters.
           - I'm printing signs.
+          - I'm printing some signs.
+          - I'm printing flyers.
         why: >-
           Hacen falta las dos piezas: **I'm** y **printing**.
 
@@ -288,6 +291,7 @@ lines:
     mood: concerned
     caption: Kate toma un cartel, lee la dirección y se queda muy quieta.
     en: Thirteen Lake Street. Why does this cafe need help?
+    stress: [Lake]
     es: Calle Lake, número trece. ¿Por qué necesita ayuda este café?
     grammar: >-
       En una dirección, el número va primero. **Need** no suele llevar *-ing*, aunque hables de
@@ -340,7 +344,7 @@ lines:
       - "**Are** | you | crying?"
     pronunciation: >-
       Haz zumbar la *s* de **closing**, como una abeja. **Crying** tiene dos sílabas, «krái-ing», y
-      ahí sube la voz.
+      ahí sube el tono.
     chunks: [are you crying, Because it's closing]
     words:
       - Because: porque
@@ -356,7 +360,7 @@ lines:
         answer: Que tiene lágrimas.
         wrong:
           Que está gritando.: >-
-            **Crying** se parece a «gritando», pero aquí es «llorando».
+            Nadie grita. Aquí **crying** es «llorando».
           Que quiere cerrar la oficina.: >-
             Lo que va a cerrar es el café. A ella le pregunta **are you crying?**
       - type: translation
@@ -454,7 +458,8 @@ lines:
     pattern:
       - "Come | **out.**"
     pronunciation: >-
-      Une **come out**, con la fuerza al final: «ka-máut». En **minutes** no hay «u»: «mí-nits».
+      Une **come out**, con la fuerza al final: «ka-máut». En **minutes** no suena la «u»:
+      «mí-nits».
     chunks: [five minutes, You have five minutes, "Come out, Ana"]
     words:
       - Come: venir
@@ -485,4 +490,4 @@ lines:
           - She's exiting.
           - She's heading out.
         why: >-
-          **-ing** se añade al verbo, no a la palabra pequeña: **coming out**.
+          La terminación **-ing** se añade al verbo, no a la palabra pequeña: **coming out**.

@@ -151,6 +151,7 @@ lines:
         - caption: >-
             «Quiere que yo ayude»: pon **me** antes de *to*.
           tiles: "She | wants | **me** | to | help."
+          stress: [me]
     exercises:
       - type: grammar
         prompt: ¿Cómo dices «Quiero llamarla»?
@@ -275,7 +276,7 @@ lines:
     exercises:
       - type: vocabulary
         prompt: >-
-          Hablas del escritorio de Kate. Completa: *It's ___ desk*.
+          El escritorio es de Kate, y se lo cuentas a Ben. Completa: *It's ___ desk*.
         answer: her
         wrong:
           his: >-
@@ -283,7 +284,7 @@ lines:
           she: >-
             **She** es «ella». «Su», de ella, es **her**.
           your: >-
-            **Your** es de la persona con quien hablas, no de quien hablas.
+            Con **your** le dirías a Ben que el escritorio es de él.
       - type: dictation
         answer: She has all your books.
         why: >-
@@ -333,7 +334,7 @@ lines:
     es: Los lee cuando no hay clientes.
     grammar: >-
       **When** une dos frases, y cada una va completa. En español basta «los lee»; en inglés
-      necesitas las tres piezas: quién, qué hace y con qué.
+      necesitas las tres piezas: **she**, **reads** y **them**, en ese orden.
     pattern:
       - "She reads them | **when** | there are no customers."
     pronunciation: >-
@@ -519,7 +520,7 @@ lines:
     pattern:
       - "**Don't** | you | have | five minutes?"
     pronunciation: >-
-      Dale la fuerza a **one**, que empieza con los labios redondos: «uan». Sube la voz en
+      Dale la fuerza a **one**, que empieza con los labios redondos: «uan». Sube el tono en
       **minutes** y deja la pregunta en el aire.
     chunks: [five minutes, Don't you have five minutes, It's one song]
     words:

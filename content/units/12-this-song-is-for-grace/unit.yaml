@@ -24,8 +24,8 @@ facts:
   sam: Odia el té. Lo pedía cada mañana solo para que Grace se acercara a su mesa.
   grace: Sabe lo que pide cada cliente, pero nunca adivinó por qué Sam pedía té.
 relations:
-  sam: { grace: Su gran amor }
-  grace: { sam: Su admirador }
+  sam: { grace: Gran amor }
+  grace: { sam: Admirador }
 lines:
   - id: these-people
     speaker: grace
@@ -122,7 +122,7 @@ lines:
       - "**I think** | we're | ready."
     pronunciation: >-
       Para **think**, asoma la lengua entre los dientes y sopla; con «s» dirías *sink*, «hundirse».
-      **Ready** lleva una «e», sin «a».
+      En **ready** no suena la *a*.
     chunks: [we're ready, I think we're ready, "Yes, you can"]
     words:
       - "Yes": sí
@@ -186,7 +186,7 @@ lines:
     chunks: [for Grace, This song is for Grace, "Good evening, everyone"]
     words:
       - Good: bueno, buena
-      - evening: tarde-noche
+      - evening: noche (sus primeras horas)
       - everyone: todos, todo el mundo
       - This: este, esta, esto
       - song: canción
@@ -321,8 +321,8 @@ lines:
             **Are** se niega solo, sin **don't**: **aren't**.
       - type: voice_identify
         speaker: sam
-        says: Good evening, everyone.
-        why: Es Sam, aunque en la historia ese saludo lo dice Ben.
+        says: We need more coffee.
+        why: Es Sam. Dijo «Necesitamos más café».
 
   - id: hate-tea
     speaker: sam

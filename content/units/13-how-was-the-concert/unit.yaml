@@ -58,6 +58,9 @@ lines:
       - type: translation
         prompt: ¿Cómo estuvo tu día?
         answer: How was your day?
+        also:
+          - How did your day go?
+          - How has your day been?
         why: >-
           **How was** y, después, aquello por lo que preguntas: **your day**.
 
@@ -65,6 +68,7 @@ lines:
     speaker: kate
     mood: smile
     en: It was wonderful. There were ninety people! Where were you?
+    stress: [you]
     es: Estuvo maravilloso. ¡Había noventa personas! ¿Dónde estabas?
     grammar: >-
       **Were** es el pasado de *are*. En español «había» no cambia, pero en inglés sí: *there was*
@@ -89,12 +93,12 @@ lines:
       - you: tú, usted
     exercises:
       - type: grammar
-        prompt: ¿Cómo dices «Había veinte sillas»?
-        answer: There were twenty chairs.
+        prompt: ¿Cómo dices «Había cuarenta sillas»?
+        answer: There were forty chairs.
         wrong:
-          There was twenty chairs.: >-
+          There was forty chairs.: >-
             «Había» no cambia, pero en inglés varias sillas piden **were**.
-          They were twenty chairs.: >-
+          They were forty chairs.: >-
             **They were** es «eran». «Había» empieza con **there**.
       - type: dictation
         answer: Where were you?
@@ -207,7 +211,7 @@ lines:
       *Walk* es «caminar»; con **out**, es «irse» de un lugar, como quien deja una mala película. En
       pasado, **he** no añade *-s*: *I walked*, **he walked**.
     pronunciation: >-
-      En **walked** no suena la *l*, y **-ed** es solo una *t*. Pégala a la palabra siguiente:
+      En **walked** no suena la *l*, y **-ed** es solo una *t*, que se pega a la palabra siguiente:
       «uok-táut».
     chunks: [after two minutes, He walked out, My cat]
     words:
@@ -254,7 +258,7 @@ lines:
       - "**Was** | your mother | happy?"
     pronunciation: >-
       Empieza **happy** con un soplo suave, como al empañar un vidrio, y abre bien la boca en la
-      *a*. Sube la voz al final: se responde con sí o no.
+      *a*. Sube el tono al final: se responde con sí o no.
     chunks: [to see you, happy to see you, Was your mother happy]
     words:
       - Was: fue, era, estuvo, estaba
@@ -304,12 +308,12 @@ lines:
       - two: dos
     exercises:
       - type: grammar
-        prompt: ¿Cómo dices «Trabajé hasta las diez»?
-        answer: I worked until ten.
+        prompt: ¿Cómo dices «Trabajé hasta las nueve»?
+        answer: I worked until nine.
         wrong:
-          I worked until the ten.: >-
+          I worked until the nine.: >-
             En inglés la hora va sin *the*.
-          I work until ten.: >-
+          I work until nine.: >-
             Eso es «trabajo». El pasado lleva **-ed**.
       - type: comprehension
         prompt: ¿Qué pasó entre Kate y su madre?
@@ -346,7 +350,7 @@ lines:
     exercises:
       - type: vocabulary
         prompt: >-
-          Completa para decir «más de diez libros»: *more ___ ten books*.
+          Completa para decir «más de seis libros»: *more ___ six books*.
         answer: than
         wrong:
           that: >-

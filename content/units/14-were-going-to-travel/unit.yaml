@@ -90,7 +90,7 @@ lines:
       - my: mi, mis
       - family: familia
       - in: en, dentro de
-      - Puebla: { gloss: ciudad de México, name: true }
+      - Puebla: { gloss: ciudad mexicana, name: true }
       - And: "y"
       - you: tú, usted
     video:
@@ -189,14 +189,14 @@ lines:
       - "Puebla is | **bigger** | than Riverton."
       - "Puebla is | **more beautiful** | than Riverton."
     pronunciation: >-
-      **And** y **than** van sin fuerza, con la vocal apagada. Guarda la voz para **bigger** y para
-      el principio de **beautiful**: «biú».
+      **And** y **than** van sin fuerza, con la vocal apagada. Guarda la fuerza para **bigger** y
+      para el principio de **beautiful**: «biú».
     chunks: [more beautiful than Riverton, Puebla is bigger, Come with me]
     words:
       - Come: venir
       - with: con
       - me: me, mí, yo
-      - Puebla: { gloss: ciudad de México, name: true }
+      - Puebla: { gloss: ciudad mexicana, name: true }
       - is: es
       - bigger: más grande
       - and: "y"
@@ -230,8 +230,8 @@ lines:
     pattern:
       - "Is | your mom's food | **better** | than Grace's?"
     pronunciation: >-
-      *Grace* ya termina en un sonido *s*, así que **Grace's** gana una sílaba: «gréi-siz». Sube ahí
-      la voz para preguntar.
+      **Food** y *good* no riman: la «u» de **food** es larga. Pasa por **than** casi sin vocal, y
+      sube el tono en **Grace's** para preguntar.
     chunks: [better than Grace's, your mom's food]
     words:
       - Is: es
@@ -318,8 +318,8 @@ lines:
     pattern:
       - "**We're** | going to | travel."
     pronunciation: >-
-      **Bus** no lleva «u»: di una «a» corta, con la boca poco abierta. En **travel**, la fuerza va
-      al principio y la *e* casi no suena.
+      En **bus** no suena una «u»: di una «a» corta, con la boca poco abierta. En **travel**, la
+      fuerza va al principio y la *e* casi no suena.
     chunks: [What time is the bus, going to travel, we're going to travel]
     words:
       - Then: luego, entonces
@@ -375,7 +375,7 @@ lines:
     exercises:
       - type: vocabulary
         prompt: >-
-          Completa para decir «Tarda diez minutos»: *It ___ ten minutes*.
+          Completa para decir «Tarda ocho minutos»: *It ___ eight minutes*.
         answer: takes
         wrong:
           makes: >-
@@ -446,8 +446,8 @@ lines:
       - "This | **is** | going to be | your first flight."
       - "**Is** | this | going to be | your first flight?"
     pronunciation: >-
-      En **first** no hay «i»: ve de la *f* a la *r*, como en *were*. En **flight**, las letras *gh*
-      no suenan: «flait».
+      En **first** no suena una «i»: ve de la *f* a la *r*, como en *were*. En **flight**, las
+      letras *gh* no suenan: «flait».
     chunks: [your first flight, going to be your first flight]
     words:
       - Ben: { gloss: nombre de persona, name: true }

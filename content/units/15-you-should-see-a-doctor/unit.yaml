@@ -428,8 +428,8 @@ lines:
     en: What should I do if I don't understand a question?
     es: ¿Qué debería hacer si no entiendo una pregunta?
     grammar: >-
-      Para pedir consejo, pon **should** antes de **I**: **What should I do?** Aquí **do** no es la
-      ayuda de las preguntas, sino el verbo «hacer».
+      Para pedir consejo, pon **should** antes de **I**: **What should I do?** Aquí **do** no marca
+      la pregunta: es el verbo «hacer».
     pattern:
       - "What | **should** | I | do?"
     pronunciation: >-

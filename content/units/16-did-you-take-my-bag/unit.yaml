@@ -38,7 +38,7 @@ lines:
     pattern:
       - "**Did** | you | take | my bag?"
     pronunciation: >-
-      Esta pregunta se responde con sí o no, así que la voz sube en **bag**. Di **did you** de
+      Esta pregunta se responde con sí o no, así que el tono sube en **bag**. Di **did you** de
       corrido, como una sola palabra.
     chunks: [take my bag, Did you take my bag, this isn't mine]
     words:
@@ -93,7 +93,7 @@ lines:
     speaker: ben
     mood: cute
     en: Yes, I did. But this time it wasn't a mistake.
-    stress: [this]
+    stress: [did, this]
     es: Sí, la tomé. Pero esta vez no fue un error.
     grammar: >-
       A una pregunta con *did* se responde **Yes, I did** o *No, I didn't*. *Was* se niega solo:
@@ -101,7 +101,7 @@ lines:
     pattern:
       - "Yes, | I | **did.**"
     pronunciation: >-
-      Baja la voz en **did**, con seguridad. Luego marca **this**, porque esta vez es distinta.
+      Baja el tono en **did**, con seguridad. Luego marca **this**, porque esta vez es distinta.
       **Mistake** lleva la fuerza al final: «mis-téik».
     chunks: [it wasn't a mistake, But this time, "Yes, I did"]
     words:
@@ -146,7 +146,7 @@ lines:
       - "Who | **wrote** | it?"
     pronunciation: >-
       Las preguntas con **who**, *what* o *where* suelen bajar al final. Sube en **wrote**, con la
-      *w* muda, y deja caer la voz en **it**.
+      *w* muda, y deja caer el tono en **it**.
     chunks: [Who wrote it, a card inside, There's a card inside]
     words:
       - There's: hay (una cosa)
@@ -257,6 +257,8 @@ lines:
       - type: translation
         prompt: Ella bebió mi té.
         answer: She drank my tea.
+        also:
+          - She drank up my tea.
         why: >-
           El pasado de **drink** es **drank**, igual para todas las personas.
 
@@ -271,7 +273,7 @@ lines:
     pattern:
       - "**Will** | you | come back?"
     pronunciation: >-
-      En una pregunta con dos opciones, la voz sube en la primera y baja en la segunda: arriba en
+      En una pregunta con dos opciones, el tono sube en la primera y baja en la segunda: arriba en
       **back**, abajo en **here**.
     chunks: [or will you stay here, Will you come back, They miss you]
     words:
@@ -313,13 +315,13 @@ lines:
     en: I'll come back. I have two homes now. Is this your notebook?
     es: Volveré. Ahora tengo dos hogares. ¿Este es tu cuaderno?
     grammar: >-
-      **I'll** es *I will*. Sirve para prometer, o para algo que decides al hablar. Sin esa *'ll*,
-      la frase queda en presente.
+      **I'll** es *I will*. Sirve para prometer, o para algo que decides al hablar. Si dices solo *I
+      come back*, la frase queda en presente.
     pattern:
       - "I | **will** | come back."
       - "**I'll** | come back."
     pronunciation: >-
-      **I'll** suena «ail»: sube la lengua para que se oiga la *l*. La voz baja en **back** y en
+      **I'll** suena «ail»: sube la lengua para que se oiga la *l*. El tono baja en **back** y en
       **now**, y solo sube en **notebook**.
     chunks: [Is this your notebook, I have two homes now, I'll come back]
     words:
@@ -371,7 +373,7 @@ lines:
       - lose: perder
       - it: lo, la
       - Please: por favor
-      - read: { gloss: leer, arpabet: R IY1 D }
+      - read: leer
       - the: el, la, los, las
       - last: último, última
       - page: página
@@ -400,7 +402,7 @@ lines:
     pattern:
       - "**Where** | did | you | find | the words?"
     pronunciation: >-
-      Esta pregunta empieza con **where**, así que la voz baja en **words**. **Find** se dice con
+      Esta pregunta empieza con **where**, así que el tono baja en **words**. **Find** se dice con
       «ai»: «faind».
     chunks: [find the words, Where did you find the words, A song about two green bags]
     words:
@@ -527,7 +529,7 @@ lines:
   - id: seat-free
     speaker: ben
     mood: smile
-    caption: Ben señala el lugar junto a ella, donde está la mochila.
+    caption: Ben señala el lugar de la banca que ocupa la mochila.
     en: I'll say it every day. Is this seat free?
     es: Lo diré todos los días. ¿Está libre este asiento?
     grammar: >-
@@ -536,7 +538,7 @@ lines:
     pattern:
       - "**I'll** | say it | every day."
     pronunciation: >-
-      **Every** tiene dos sílabas: «év-ri». Estira la «i» de **seat** y sube la voz en **free**,
+      **Every** tiene dos sílabas: «év-ri». Estira la «i» de **seat** y sube el tono en **free**,
       como el primer día.
     chunks: [Is this seat free, every day, I'll say it every day]
     words:
