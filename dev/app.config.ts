@@ -1,0 +1,4 @@
+// Expo compiles this file but not the TypeScript that it imports.
+import "tsx/cjs";
+
+export { default } from "../app.config";
