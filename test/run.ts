@@ -2,14 +2,17 @@ import { enterLocalEnvironment } from "../dev/stack/environment";
 import { runCommand, SetupError } from "../dev/stack/lifetime";
 import { testStack } from "./emulator/stack";
 import { keepStack } from "./runner/stack";
-import { runAppTests, runNodeTests, type Tally } from "./runner/suites";
+import { runAppTests, runBrowserTests, runNodeTests, type Tally } from "./runner/suites";
 
 async function runSuites([suite, ...args]: string[]): Promise<Tally[]> {
   switch (suite) {
     case undefined:
-      return [await runAppTests(), await runNodeTests([])];
+      return [await runAppTests(), await runNodeTests([]), await runBrowserTests("browser", [])];
     case "node":
       return [await runNodeTests(args)];
+    case "browser":
+    case "screenshots":
+      return [await runBrowserTests(suite, args)];
     case "stack":
       return keepStack();
     default:

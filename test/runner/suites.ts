@@ -3,6 +3,7 @@ import path from "node:path";
 
 import { fromRoot } from "../../dev/stack/environment";
 import { localProgram, runProgram } from "../../dev/stack/programs";
+import { prepareApp } from "./app";
 import { prepareStack } from "./stack";
 
 export interface Tally {
@@ -56,5 +57,19 @@ export async function runNodeTests(args: string[]): Promise<Tally> {
   return tally(exitCode, reportFile, (report) => {
     const total = (name: string) => Number(report.match(`\n# ${name} (\\d+)`)![1]);
     return { passed: total("pass"), failed: total("fail") + total("cancelled") };
+  });
+}
+
+export async function runBrowserTests(project: string, args: string[]): Promise<Tally> {
+  const reportFile = await newReportFile("browser.json");
+  await prepareApp();
+  const exitCode = await runProgram(localProgram("playwright"), [
+    "test",
+    ...args,
+    `--project=${project}`,
+  ]);
+  return tally(exitCode, reportFile, (report) => {
+    const { expected, unexpected, flaky } = JSON.parse(report).stats;
+    return { passed: expected, failed: unexpected + flaky };
   });
 }

@@ -3,6 +3,8 @@ import { randomUUID } from "node:crypto";
 import { signInWithEmailAndPassword } from "firebase/auth";
 
 import { diskFiles } from "../../dev/media/diskFiles";
+import type { Login } from "../../dev/seed/account";
+import { LOGIN_DOMAIN } from "../../dev/seed/logins";
 import { localUrl, PROJECT_ID } from "../../dev/stack/addresses";
 import { connectAdmin, connectClient } from "../../dev/stack/clients";
 import { mediaFolderOf } from "../../dev/stack/stack";
@@ -20,12 +22,15 @@ export const mediaUrl = localUrl(ports.media);
 export const functionUrl = (name: string) =>
   `${localUrl(ports.functions)}/${PROJECT_ID}/us-central1/${name}`;
 
-export const newLogin = () => ({ email: `${randomUUID()}@tuturno.test`, password: randomUUID() });
+export const newLogin = () => ({
+  email: `${randomUUID()}@${LOGIN_DOMAIN}`,
+  password: randomUUID(),
+});
 
 export const signedOutClient = () => connectClient(ports);
 
 /** One more device of an account. */
-export async function signedInClient(login: { email: string; password: string }) {
+export async function signedInClient(login: Login) {
   const client = signedOutClient();
   const { user } = await signInWithEmailAndPassword(client.auth, login.email, login.password);
   return { ...client, uid: user.uid, email: login.email, password: login.password };

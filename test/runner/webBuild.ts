@@ -1,0 +1,54 @@
+import { createHash } from "node:crypto";
+import { once } from "node:events";
+import { readdirSync, readFileSync, statSync } from "node:fs";
+import { readFile, rm, writeFile } from "node:fs/promises";
+import { createServer } from "node:http";
+import path from "node:path";
+
+import sirv from "sirv";
+
+import { fromRoot } from "../../dev/stack/environment";
+import { SetupError } from "../../dev/stack/lifetime";
+import { localProgram, runProgram } from "../../dev/stack/programs";
+import { testStack } from "../emulator/stack";
+
+const INPUTS = ["src", "dev", "assets", "content/built", "app.config.ts", "package-lock.json"];
+const NOT_BUNDLED = /^(\.|__tests__$|node_modules$)/;
+
+const buildFolder = fromRoot("dev/dist");
+const fingerprintFile = path.join(buildFolder, "fingerprint.txt");
+
+function filesAt(location: string): string[] {
+  if (location === buildFolder || NOT_BUNDLED.test(path.basename(location))) return [];
+  const stats = statSync(location, { throwIfNoEntry: false });
+  if (!stats?.isDirectory()) return stats ? [location] : [];
+  return readdirSync(location).flatMap((name) => filesAt(path.join(location, name)));
+}
+
+function fingerprintInputs(): string {
+  const hash = createHash("sha256");
+  for (const file of INPUTS.flatMap((input) => filesAt(fromRoot(input)))) {
+    hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest("hex");
+}
+
+/** Exports the development entry for the web, unless the last export had the same inputs. */
+export async function buildWebApp() {
+  const fingerprint = fingerprintInputs();
+  if (fingerprint === (await readFile(fingerprintFile, "utf8").catch(() => null))) return;
+
+  console.log("Exporting the web app…");
+  await rm(fingerprintFile, { force: true });
+  const exitCode = await runProgram(localProgram("expo"), ["export", "--platform=web"], {
+    cwd: fromRoot("dev"),
+    stdio: ["ignore", "ignore", "inherit"],
+  });
+  if (exitCode !== 0) throw new SetupError("The web app did not build.");
+  await writeFile(fingerprintFile, fingerprint);
+}
+
+export async function serveWebApp() {
+  const server = createServer(sirv(buildFolder, { single: true, etag: true }));
+  await once(server.listen(testStack.ports.app, testStack.host), "listening");
+}
