@@ -40,6 +40,7 @@ export function usePlayer() {
     play,
     stop: player.stop,
     setRate: player.setRate,
+    isSounding: state?.status === "playing",
     isPlaying: (sound: Sound) => state?.status === "playing" && state.request.id === soundId(sound),
     /** Set while the last sound has failed. */
     retry: state?.status === "failed" ? state.request.retry : null,

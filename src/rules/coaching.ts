@@ -34,7 +34,8 @@ const SLIP_TIPS: Record<Slip, string> = {
 /** Names a sound only when the audio showed it, and otherwise the word alone. */
 function tipTemplate({ slip, mark, span }: HeardWord): string {
   if (slip) return SLIP_TIPS[slip];
-  if (mark !== "missed") return "Se te entiende %, y puede sonar aún mejor. Escúchala y repítela.";
+  if (mark === "clear") return "% se oye clara.";
+  if (mark === "polish") return "Se te entiende %, y puede sonar aún mejor. Escúchala y repítela.";
   return span ? "No entendí %. Escúchala y dila despacio." : "No oí %. Dila sin prisa.";
 }
 

@@ -27,7 +27,7 @@ export const drillSteps = ({ text_en, chunks }: DrilledLine): DrillStep[] => [
 export const wordSteps = (line: string): DrillStep[] =>
   writtenWords(line).map(({ text }, from) => ({ text, range: { from, to: from + 1 } }));
 
-type Tally = { attempts: number; misses: number; isPassed: boolean };
+type Tally = { attempts: number; misses: number; isPassed: boolean; isPending: boolean };
 
 export type Drill = {
   steps: (DrillStep & Tally)[];
@@ -39,7 +39,7 @@ export type Drill = {
 };
 
 export function startDrill(line: DrilledLine, from: number | "full_line"): Drill {
-  const fresh: Tally = { attempts: 0, misses: 0, isPassed: false };
+  const fresh: Tally = { attempts: 0, misses: 0, isPassed: false, isPending: false };
   const steps = drillSteps(line).map((step) => ({ ...step, ...fresh }));
   const last = steps.length - 1;
   return {
@@ -69,6 +69,7 @@ export function afterAttempt(drill: Drill, outcome: AttemptOutcome): Drill {
     attempts: before.attempts + 1,
     misses: before.misses + Number(outcome === "missed"),
     isPassed: before.isPassed || outcome === "passed",
+    isPending: before.isPending || outcome === "pending",
   };
   return { ...drill, steps: drill.steps.map((step) => (step === before ? after : step)) };
 }
@@ -76,6 +77,12 @@ export function afterAttempt(drill: Drill, outcome: AttemptOutcome): Drill {
 export function mustFallBack(drill: Drill): boolean {
   const { misses, isPassed } = tallyOf(drill);
   return drill.hasChunksInReserve && !isOnDetour(drill) && misses > 0 && !isPassed;
+}
+
+/** A worse take afterwards takes nothing away. */
+export function mayGoOn(drill: Drill): boolean {
+  const { isPassed, isPending } = tallyOf(drill);
+  return !isOnDetour(drill) && (isPassed || isPending);
 }
 
 /** Only the full line's result waits for a tap. */

@@ -14,7 +14,7 @@ const SOUNDS: [spellings: string, explanation: string][] = [
   ["ʌ", "Una «a» corta y apagada."],
   ["ə", "Una vocal débil y muy breve, con la boca relajada."],
   ["ɝ ɝː ɜːr ɜr ɜː", "Una «e» apagada, con la lengua curvada hacia atrás."],
-  ["ɚ", "Una vocal débil, con la lengua curvada hacia atrás."],
+  ["ɚ ər", "Una vocal débil, con la lengua curvada hacia atrás."],
   ["eɪ", "El «ei» de «seis»."],
   ["aɪ", "El «ai» de «aire»."],
   ["ɔɪ", "El «oi» de «oigo»."],

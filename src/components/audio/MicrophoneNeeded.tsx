@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/art/Avatar";
-import { castMember } from "@/components/art/cast";
+import { castMember } from "@/components/art/person";
 import { Announced, IconBadge, Message } from "@/components/ui";
 import type { Coach } from "@/data/unit";
 

@@ -6,7 +6,8 @@ import type { PlayOutcome } from "./sound";
 
 /** Browsers report the position four times a second, too seldom to end on a word's edge. */
 const TICK_MS = 20;
-const PATIENCE_MS = 7000;
+/** How long a clip may take to load, or may stall, before it counts as failed. */
+export const PATIENCE_MS = 7000;
 /** A player that has run out can rest this far short of its stated duration. */
 const END_SLACK_MS = 80;
 

@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Clip } from "@/components/audio/lineClips";
+import { PlayButton } from "@/components/audio/PlayButton";
+import { SoundWave } from "@/components/audio/SoundWave";
+import { Card, Text } from "@/components/ui";
+import { space, type ColorName } from "@/theme";
+
+type Recording = Omit<Clip, "spans">;
+type Props = { coachName: string; coach: Recording; own: Recording | undefined };
+
+/** The coach's recording, and the learner's beneath it. */
+export function Comparison({ coachName, coach, own }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <Voice
+        name={coachName}
+        label={t("lesson.hear", { name: coachName })}
+        color="meter"
+        {...coach}
+      />
+      {own && <Voice name={t("drill.you")} label={t("drill.hearYourself")} color="ink" {...own} />}
+    </Card>
+  );
+}
+
+function Voice({
+  name,
+  label,
+  ...wave
+}: Recording & { name: string; label: string; color: ColorName }) {
+  return (
+    <View style={styles.voice}>
+      <PlayButton sound={wave.sound} label={label} size={44} />
+      <Text variant="small" color="muted" style={styles.name}>
+        {name}
+      </Text>
+      <SoundWave {...wave} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.sm, gap: 2 },
+  voice: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  name: { minWidth: 46 },
+});

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "@/components/art/Avatar";
+import { castMember } from "@/components/art/person";
+import { Card } from "@/components/ui";
+import type { Coach } from "@/data/unit";
+import { space } from "@/theme";
+
+export function CoachBubble({ coach, children }: { coach: Coach; children: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      <Avatar person={castMember(coach)} size={52} />
+      <Card color="tint" style={styles.bubble}>
+        {children}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
+  bubble: { flex: 1, gap: space.xs, paddingVertical: space.md, borderBottomLeftRadius: space.xs },
+});
