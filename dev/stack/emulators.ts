@@ -1,12 +1,11 @@
-import { copyFile, mkdir, mkdtemp, readFile, rm, symlink, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { copyFile, mkdir, readFile, rm, symlink, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import { bundleFunctions } from "../../scripts/bundleFunctions";
 import { emulatorConfig } from "../../test/emulator/config";
 import { localUrl, PROJECT_ID } from "./addresses";
 import { fromRoot } from "./environment";
-import { onExit, SetupError } from "./lifetime";
+import { SetupError, temporaryFolder } from "./lifetime";
 import { startService } from "./programs";
 import type { Stack } from "./stack";
 
@@ -30,8 +29,7 @@ export async function startEmulators(stack: Stack) {
   await writeFirebaseProject(stack);
 
   // The CLI finds its hub through a temporary file named for the project, which stacks would share.
-  const ownTemporaryFolder = await mkdtemp(path.join(tmpdir(), "tu-turno-"));
-  onExit(() => rm(ownTemporaryFolder, { recursive: true, force: true }));
+  const ownTemporaryFolder = await temporaryFolder();
 
   const logFile = path.join(stack.folder, "emulators.log");
   await startService({
@@ -47,6 +45,8 @@ export async function startEmulators(stack: Stack) {
     env: { TMPDIR: ownTemporaryFolder, FUNCTIONS_DISCOVERY_TIMEOUT: "120" },
     logFile,
     readyLine: /All emulators ready/,
+    // The Auth emulator prints the link instead of mailing it.
+    shownLines: /To reset the password/,
   });
 
   // The CLI calls itself ready even when the functions threw as they loaded.

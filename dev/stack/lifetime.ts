@@ -1,3 +1,7 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
 /** A fault that the developer can mend, shown as one line without a stack trace. */
 export class SetupError extends Error {}
 
@@ -34,3 +38,10 @@ export function runCommand(command: () => Promise<number>) {
 }
 
 export const untilInterrupted = () => new Promise<never>(() => {});
+
+/** A new folder outside the checkout, removed when the command ends. */
+export async function temporaryFolder() {
+  const folder = await mkdtemp(path.join(tmpdir(), "tu-turno-"));
+  onExit(() => rm(folder, { recursive: true, force: true }));
+  return folder;
+}

@@ -1,6 +1,7 @@
 import { spawn, type SpawnOptions } from "node:child_process";
 import { once } from "node:events";
 import { createWriteStream } from "node:fs";
+import { basename } from "node:path";
 import { createInterface } from "node:readline";
 
 import { fromRoot } from "./environment";
@@ -22,6 +23,15 @@ function startChild(program: string, args: string[], options: SpawnOptions) {
 export const runProgram = (program: string, args: string[], options: SpawnOptions = {}) =>
   startChild(program, args, { stdio: "inherit", ...options }).exitCode;
 
+/** Runs a step that has to succeed, showing only its errors. */
+export async function runOrFail(program: string, args: string[], options: SpawnOptions = {}) {
+  const { exitCode } = startChild(program, args, {
+    stdio: ["ignore", "ignore", "inherit"],
+    ...options,
+  });
+  if ((await exitCode) !== 0) throw new SetupError(`\`${basename(program)} ${args[0]}\` failed.`);
+}
+
 interface Service {
   name: string;
   program: string;
@@ -31,10 +41,13 @@ interface Service {
   logFile: string;
   /** The line of output that says it is ready. */
   readyLine: RegExp;
+  /** Lines that go to the terminal as well as the log. */
+  shownLines: RegExp;
 }
 
 /** Starts a program that runs until the command ends. If it stops sooner, so does the command. */
-export function startService({ name, program, args, cwd, env, logFile, readyLine }: Service) {
+export function startService(service: Service) {
+  const { name, program, args, cwd, env, logFile, readyLine, shownLines } = service;
   // Detached, so that it hears of Ctrl-C once: a second signal makes Firebase quit without saving.
   const { child, exitCode } = startChild(program, args, {
     cwd,
@@ -49,6 +62,7 @@ export function startService({ name, program, args, cwd, env, logFile, readyLine
   return new Promise<void>((resolve) => {
     createInterface(child.stdout!).on("line", (line) => {
       log.write(`${line}\n`);
+      if (shownLines.test(line)) console.log(line);
       if (readyLine.test(line)) resolve();
     });
   });

@@ -8,8 +8,7 @@ import path from "node:path";
 import sirv from "sirv";
 
 import { fromRoot } from "../../dev/stack/environment";
-import { SetupError } from "../../dev/stack/lifetime";
-import { localProgram, runProgram } from "../../dev/stack/programs";
+import { localProgram, runOrFail } from "../../dev/stack/programs";
 import { testStack } from "../emulator/stack";
 
 const INPUTS = ["src", "dev", "assets", "content/built", "app.config.ts", "package-lock.json"];
@@ -40,11 +39,7 @@ export async function buildWebApp() {
 
   console.log("Exporting the web app…");
   await rm(fingerprintFile, { force: true });
-  const exitCode = await runProgram(localProgram("expo"), ["export", "--platform=web"], {
-    cwd: fromRoot("dev"),
-    stdio: ["ignore", "ignore", "inherit"],
-  });
-  if (exitCode !== 0) throw new SetupError("The web app did not build.");
+  await runOrFail(localProgram("expo"), ["export", "--platform=web"], { cwd: fromRoot("dev") });
   await writeFile(fingerprintFile, fingerprint);
 }
 

@@ -24,12 +24,14 @@ export async function newAccount(state: AccountState = {}): Promise<Account> {
   return { ...login, uid: await seedAccount(login, state) };
 }
 
+/** Gives a way into the app's storage without starting the app. */
+export const openOrigin = (page: Page) => page.goto("/metadata.json");
+
 /** Opens the app with a session already saved, which spares the test the sign-in form. */
 export async function signIn(page: Page, login: Login) {
   const { auth } = await signedInClient(login);
   const session = { key: SAVED_SESSION_KEY, value: JSON.stringify(auth.currentUser) };
-  // Any file of the app's origin that is not the app gives a way into its storage.
-  await page.goto("/metadata.json");
+  await openOrigin(page);
   await page.evaluate(({ key, value }) => localStorage.setItem(key, value), session);
   await page.goto("/");
 }
