@@ -53,13 +53,7 @@ export function settleMastery(progress: LineProgress, line: Line, level: Level):
 export type UnitProgress = ReturnType<typeof unitProgress>;
 
 /** The performance counts as one more line. */
-export function unitProgress(
-  lineIds: string[],
-  progress: Partial<Record<string, LineProgress>>,
-  isPerformed: boolean,
-) {
-  const lines = lineIds.length;
-  const mastered = lineIds.filter((id) => progress[id]?.mastered).length;
+export function unitProgress(lines: number, mastered: number, isPerformed: boolean) {
   const percent = Math.round((100 * (mastered + Number(isPerformed))) / (lines + 1));
   return { lines, mastered, isPerformed, percent, canPerform: mastered === lines };
 }

@@ -1,5 +1,5 @@
 import type { UnitSummary } from "@/data/catalog";
-import type { Entitlement, User } from "@/data/learner";
+import type { User } from "@/data/learner";
 
 export type UnitAccess =
   | { kind: "open" }
@@ -9,9 +9,8 @@ export type UnitAccess =
 
 type Journey = Pick<User, "opened_unit_ids" | "completed_unit_ids">;
 
-export const isEntitled = (entitlement: Entitlement | null, now: string): boolean =>
-  entitlement?.status === "active" &&
-  (entitlement.expires_at === null || entitlement.expires_at > now);
+const OPEN: UnitAccess = { kind: "open" };
+const PAYWALL: UnitAccess = { kind: "paywall" };
 
 /** The unit that must be performed before the one at `index`, if that one is not yet reached. */
 function blockerOf(units: UnitSummary[], index: number, journey: Journey) {
@@ -33,9 +32,9 @@ export function accessByUnit(
   entitled: boolean,
 ): Record<string, UnitAccess> {
   const accessOf = (unit: UnitSummary, index: number): UnitAccess => {
-    if (!unit.is_free && !entitled) return { kind: "paywall" };
+    if (!unit.is_free && !entitled) return PAYWALL;
     const by = blockerOf(units, index, journey);
-    return by ? { kind: "locked", by } : { kind: "open" };
+    return by ? { kind: "locked", by } : OPEN;
   };
   return Object.fromEntries(units.map((unit, index) => [unit.id, accessOf(unit, index)]));
 }

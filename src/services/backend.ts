@@ -21,7 +21,8 @@ export interface Accounts {
   signIn(email: string, password: string): Promise<AuthProblem | null>;
   resetPassword(email: string, language: string): Promise<AuthProblem | null>;
   confirmPassword(password: string): Promise<AuthProblem | null>;
-  signOut(): Promise<void>;
+  /** Does nothing if another account has signed in since. */
+  signOut(uid: string): Promise<void>;
 }
 
 export type ChangePage = { records: LearnerRecord[]; cursor: Cursor | undefined };

@@ -32,7 +32,13 @@ export const surroundings: Surroundings = {
     look();
   },
   watchForeground(listener) {
-    AppState.addEventListener("change", (state) => listener(state === "active"));
+    // On iOS a launch or a system prompt passes through `inactive`, which is not leaving the app.
+    let isInForeground = true;
+    AppState.addEventListener("change", (state) => {
+      if (isInForeground === (state !== "background")) return;
+      isInForeground = !isInForeground;
+      listener(isInForeground);
+    });
   },
   watchMinutes(listener) {
     setInterval(listener, 60_000);

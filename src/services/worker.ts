@@ -44,6 +44,7 @@ export function createWorker(job: () => Promise<void>) {
     /** Runs at once, for when whatever made the job fail may have passed. */
     restart() {
       failures = 0;
+      dueAt = Infinity;
       runWithin(0);
     },
     stop() {

@@ -1,7 +1,8 @@
 import type { Catalog } from "@/data/catalog";
 import type { Identity } from "@/data/local";
-import { unitHeadSchema, type Unit } from "@/data/unit";
+import type { Unit } from "@/data/unit";
 import { newUser } from "@/rules/learner";
+import { summaryOf } from "@/rules/publishingUnit";
 import type { Services } from "@/services/services";
 import { openAccountStorage } from "@/storage/accountStorage";
 import type { KeyValueStore } from "@/storage/tables";
@@ -21,12 +22,7 @@ const forgetful: KeyValueStore = {
 
 /** The course up to the draft, which stands last and needs no purchase. */
 function catalogEndingIn(unit: Unit, catalog: Catalog): Catalog {
-  const summary = {
-    ...unitHeadSchema.parse(unit),
-    is_free: true,
-    line_ids: unit.lines.map((line) => line.id),
-    media_bytes: 0,
-  };
+  const summary = { ...summaryOf(unit), is_free: true };
   const earlier = catalog.units.filter(({ id, order }) => id !== unit.id && order < unit.order);
   return { ...catalog, units: [...earlier, summary] };
 }

@@ -2,9 +2,11 @@ import { combineSlices, type Reducer } from "@reduxjs/toolkit";
 
 import { courseSlice } from "./course/slice";
 import { deviceSlice } from "./device/slice";
+import { downloadsSlice } from "./downloads/slice";
 import { accountClosed } from "./events";
 import { learnerSlice } from "./learner/slice";
 import { performancesSlice } from "./performances/slice";
+import { receiptsSlice } from "./purchases/slice";
 import { sessionSlice } from "./session/slice";
 import { syncSlice } from "./sync/slice";
 import { takesSlice } from "./takes/slice";
@@ -12,8 +14,10 @@ import { takesSlice } from "./takes/slice";
 const slices = combineSlices(
   courseSlice,
   deviceSlice,
+  downloadsSlice,
   learnerSlice,
   performancesSlice,
+  receiptsSlice,
   sessionSlice,
   syncSlice,
   takesSlice,
@@ -23,4 +27,6 @@ export type RootState = ReturnType<typeof slices>;
 
 /** Only what belongs to the device outlives an account's session. */
 export const reducer: Reducer<RootState> = (state, action) =>
-  slices(accountClosed.match(action) ? { device: state?.device } : state, action);
+  state && accountClosed.match(action)
+    ? slices({ device: state.device, downloads: state.downloads }, action)
+    : slices(state, action);

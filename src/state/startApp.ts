@@ -14,9 +14,10 @@ const watchSurroundings = (): AppThunk<void> => (dispatch, getState, services) =
   const { surroundings, session } = services;
   surroundings.watchMinutes(() => dispatch(readClock()));
   surroundings.watchConnection((connection) => {
-    if (connection === getState().device.connection) return;
+    const wasOnline = selectIsOnline(getState());
     dispatch(connectionChanged(connection));
-    if (selectIsOnline(getState())) dispatch(syncNow());
+    if (wasOnline) session.account?.wake("downloads");
+    else dispatch(syncNow());
   });
   surroundings.watchForeground((isInForeground) => {
     dispatch(readClock());

@@ -3,13 +3,20 @@ import type PQueue from "p-queue";
 
 import { Failure } from "@/data/failure";
 import type { Services } from "@/services/services";
+import type { sharedByKey } from "@/services/sharedByKey";
 
 import type { RootState } from "./reducer";
 import type { Account } from "./session/account";
 
 /** The services, and what one store has running. */
 export type ThunkExtra = Services & {
-  session: { account: Account | null; turns: PQueue };
+  session: {
+    account: Account | null;
+    /** Opening, closing and wiping accounts take turns here. */
+    turns: PQueue;
+    /** By performance id. An upload cannot be stopped, so it may outlast its account's session. */
+    uploads: ReturnType<typeof sharedByKey<void>>;
+  };
 };
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
@@ -23,7 +30,7 @@ export type AppThunk<Result = Promise<void>> = ThunkAction<
 type AccountContext = Account & {
   dispatch: AppDispatch;
   getState: () => RootState;
-  services: Services;
+  services: ThunkExtra;
 };
 
 /**

@@ -67,6 +67,8 @@ export function openAccountStorage(store: KeyValueStore, area: FileArea, uid: st
 
   return {
     folder,
+    takesFolder: `${folder}/takes`,
+    recitalFolder: (unitId: string) => `${folder}/recitals/${unitId}`,
     performancePath: (id: string) => `${folder}/performances/${id}.wav`,
     files,
     tables: createTables(guardedStore, folder, TABLES),

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { mediaKeySchema } from "@/data/basics";
 import { catalogSchema, dictionarySchema } from "@/data/catalog";
 import { downloadSchema, identitySchema, preferencesSchema } from "@/data/local";
 import { unitSchema } from "@/data/unit";
@@ -38,5 +39,7 @@ export function courseFiles(files: FileArea) {
     catalog: fileOf("catalog", catalogSchema),
     dictionary: fileOf("dictionary", savedDictionarySchema),
     unit: (id: string) => fileOf(`units/${id}`, unitSchema),
+    /** The media keys that a unit's download holds. */
+    manifest: (id: string) => fileOf(`manifests/${id}`, z.array(mediaKeySchema)),
   };
 }

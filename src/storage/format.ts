@@ -1,7 +1,6 @@
 import { z } from "zod";
 
 import { FORMAT_VERSION, versionSchema } from "@/data/basics";
-import { failureKindOf } from "@/data/failure";
 import type { FileArea } from "@/services/files/fileArea";
 
 const envelopeSchema = z.object({ v: versionSchema, data: z.unknown() });
@@ -18,11 +17,9 @@ export function decode<T>(text: string, schema: z.ZodType<T>): T | undefined {
   }
 }
 
-export async function readSaved<T>(files: FileArea, path: string, schema: z.ZodType<T>) {
-  try {
-    return decode(await files.readText(path), schema);
-  } catch (error) {
-    if (failureKindOf(error) === "not_found") return undefined;
-    throw error;
-  }
-}
+/** For copies of the server's data: a file that cannot be read is as good as a missing one. */
+export const readSaved = <T>(files: FileArea, path: string, schema: z.ZodType<T>) =>
+  files.readText(path).then(
+    (text) => decode(text, schema),
+    () => undefined,
+  );

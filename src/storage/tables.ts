@@ -42,10 +42,11 @@ export function createTables<Of extends Schemas>(
     },
 
     async set<Name extends keyof Of & string>(table: Name, rows: Rows<Of>[Name]): Promise<void> {
+      const pairs = Object.entries(rows).map(
+        ([id, row]) => [keyOf(table, id), encode(row)] as const,
+      );
       try {
-        await store.multiSet(
-          Object.entries(rows).map(([id, row]) => [keyOf(table, id), encode(row)] as const),
-        );
+        if (pairs.length > 0) await store.multiSet(pairs);
       } catch (error) {
         // AsyncStorage's errors carry no code; lack of room is what makes its writes fail.
         throw new Failure("storage_full", error);

@@ -40,5 +40,8 @@ export const createAccounts = (auth: Auth): Accounts => ({
     return problemOf(reauthenticateWithCredential(user, credential));
   },
 
-  signOut: () => signOut(auth),
+  async signOut(uid) {
+    await auth.authStateReady();
+    if (auth.currentUser?.uid === uid) await signOut(auth);
+  },
 });

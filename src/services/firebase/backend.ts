@@ -1,5 +1,5 @@
 import type { Auth } from "firebase/auth";
-import { doc, getDoc, type Firestore } from "firebase/firestore/lite";
+import { doc, getDoc, Timestamp, type DocumentData, type Firestore } from "firebase/firestore/lite";
 import { httpsCallable, type Functions } from "firebase/functions";
 import { z } from "zod";
 
@@ -18,13 +18,21 @@ function checked<T>(schema: z.ZodType<T>, data: unknown): T {
   return result.data;
 }
 
+const withPlainTimes = (data: DocumentData) =>
+  Object.fromEntries(
+    Object.entries(data).map(([field, value]) => [
+      field,
+      value instanceof Timestamp ? value.toDate().toISOString() : value,
+    ]),
+  );
+
 export function createBackend({ auth, firestore, functions }: FirebaseClients): Backend {
   const call: Remote["call"] = async (name, data, schema) =>
     checked(schema, (await httpsCallable(functions, name)(data)).data);
 
   const read: Remote["read"] = async (path, schema) => {
     const snapshot = await getDoc(doc(firestore, path));
-    return snapshot.exists() ? checked(schema, snapshot.data()) : null;
+    return snapshot.exists() ? checked(schema, withPlainTimes(snapshot.data())) : null;
   };
 
   function remoteFor(uid: string): Remote {

@@ -39,7 +39,7 @@ const AUTH_PROBLEMS: Record<string, AuthProblem> = {
 };
 
 /** An error's code, without the "auth/" or "functions/" before it. */
-export const codeOf = (error: unknown): string =>
+const codeOf = (error: unknown): string =>
   error instanceof FirebaseError ? error.code.replace(/^\w+\//, "") : "";
 
 export const authProblemOf = (error: unknown): AuthProblem =>

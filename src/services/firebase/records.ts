@@ -27,12 +27,12 @@ import {
 import { isSameData, mergeRecord } from "@/rules/merge";
 import type { ChangePage } from "@/services/backend";
 
-import { codeOf, request } from "./errors";
+import { request } from "./errors";
 
 const PAGE_SIZE = 300;
 
-/** What a transaction fails with when another device wrote one of its documents first. */
-const LOST_RACE = ["failed-precondition", "already-exists"];
+/** Enough to get past another device's write. The outbox sees to longer troubles. */
+const TRANSACTION_ATTEMPTS = 3;
 
 const parse = (kind: RecordKind, snapshot: DocumentSnapshot) =>
   learnerRecordSchema.safeParse({ kind, id: snapshot.id, data: snapshot.data() });
@@ -60,12 +60,7 @@ export async function pushRecords(firestore: Firestore, uid: string, records: Le
     return results.map(({ merged }) => merged);
   }
 
-  try {
-    // The outbox does the retrying.
-    return await runTransaction(firestore, write, { maxAttempts: 1 });
-  } catch (error) {
-    throw LOST_RACE.includes(codeOf(error)) ? new Failure("busy", error) : error;
-  }
+  return runTransaction(firestore, write, { maxAttempts: TRANSACTION_ATTEMPTS });
 }
 
 export async function fetchChanges(

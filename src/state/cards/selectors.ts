@@ -8,14 +8,23 @@ import type { RootState } from "@/state/reducer";
 
 const facesOfLine = weakMapMemoize(facesOf);
 
-/** Every card that the learner holds, in course order. Those of unpublished lines come last. */
-export const selectDeck = createSelector(
+const hasSameMembers = (a: unknown[], b: unknown[]) =>
+  a.length === b.length && a.every((member, i) => member === b[i]);
+
+/** In course order, with lines that are no longer published last. */
+const selectMasteredLines = createSelector(
   [selectUnitSummaries, selectProgressByLine],
   (units, progress) => {
     const lineIds = new Set([...units.flatMap((unit) => unit.line_ids), ...Object.keys(progress)]);
-    const lines = [...lineIds].flatMap((id) => progress[id]?.cards ?? []);
-    return deckOf(lines.flatMap((line) => facesOfLine(line)));
+    return [...lineIds].flatMap((id) => progress[id]?.cards ?? []);
   },
+  // Most changes to progress master nothing, and need not rebuild a deck of thousands.
+  { memoizeOptions: { resultEqualityCheck: hasSameMembers } },
+);
+
+/** Every card that the learner holds. */
+export const selectDeck = createSelector([selectMasteredLines], (lines) =>
+  deckOf(lines.flatMap((line) => facesOfLine(line))),
 );
 
 /** Today's queue. A rated card leaves it, so the first is always the one to show. */

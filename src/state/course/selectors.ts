@@ -1,4 +1,4 @@
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
 import type { UnitSummary } from "@/data/catalog";
 import type { FailureKind } from "@/data/failure";
@@ -40,14 +40,17 @@ export const selectAccessByUnit = createSelector(
 export const selectUnitAccess = (state: RootState, unitId: string): UnitAccess | undefined =>
   selectAccessByUnit(state)[unitId];
 
+/** The same counts give the same object, so one line's progress redraws only its own unit. */
+const stableProgress = weakMapMemoize(unitProgress);
+
 export const selectProgressByUnit = createSelector(
   [selectUnitSummaries, selectProgressByLine, selectCompletedUnitIds],
   (units, progress, completed): Record<string, UnitProgress> =>
     Object.fromEntries(
-      units.map(({ id, line_ids }) => [
-        id,
-        unitProgress(line_ids, progress, completed.includes(id)),
-      ]),
+      units.map(({ id, line_ids }) => {
+        const mastered = line_ids.filter((lineId) => progress[lineId]?.mastered);
+        return [id, stableProgress(line_ids.length, mastered.length, completed.includes(id))];
+      }),
     ),
 );
 

@@ -82,9 +82,12 @@ export const openUnit = (id: string) =>
     dispatch(unitRequested(id));
     try {
       await dispatch(loadCurrentUnit(id));
-      wake("downloads");
+      wake("ahead");
     } catch (error) {
-      dispatch(unitFailed({ id, failure: failureKindOf(error) }));
+      const failure = failureKindOf(error);
+      dispatch(unitFailed({ id, failure }));
+      // The unit was withdrawn or refunded since this device last asked.
+      if (failure === "denied" || failure === "not_found") wake("refresh");
     }
   });
 

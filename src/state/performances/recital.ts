@@ -10,7 +10,7 @@ export const discardRecital = (unitId: string) =>
   accountThunk(async ({ dispatch, local }) => {
     dispatch(recitalEnded(unitId));
     await local.tables.remove("recitals", unitId);
-    await local.files.remove(`${local.folder}/recitals/${unitId}`);
+    await local.files.remove(local.recitalFolder(unitId));
   });
 
 type Turn = { unitId: string; characterId: string; lineId: string; samples: Samples };
@@ -23,7 +23,7 @@ export const keepTurn = ({ unitId, characterId, lineId, samples }: Turn) =>
   accountThunk(async ({ dispatch, getState, local, services }) => {
     const begun = () => selectRecital(getState(), unitId);
     if (begun()?.character_id !== characterId) await dispatch(discardRecital(unitId));
-    const path = `${local.folder}/recitals/${unitId}/${services.newId()}.wav`;
+    const path = `${local.recitalFolder(unitId)}/${services.newId()}.wav`;
     await local.files.write(path, encodeWav(samples));
     const { id = services.newId(), turns = {} } = begun() ?? {};
     const recital = { id, character_id: characterId, turns: { ...turns, [lineId]: path } };

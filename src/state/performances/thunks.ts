@@ -52,8 +52,10 @@ export const savePerformance = ({ unit, characterId, samples, lineTimes }: Conve
     };
     const completion = completionChange(getState(), unit.id);
     await dispatch(commit([...completion, { kind: "performances", id, data }]));
-    await dispatch(discardRecital(unit.id));
-    wake("downloads");
+    // If the device had no room for the record, the turns are all that would survive a kill.
+    if (!getState().sync.hasUnsaved) await dispatch(discardRecital(unit.id));
+    wake("uploads");
+    wake("ahead");
     return data;
   });
 

@@ -6,7 +6,8 @@ import { sharedByKey } from "@/services/sharedByKey";
 import type { Worker } from "@/services/worker";
 import { openAccountStorage } from "@/storage/accountStorage";
 
-export type JobName = "refresh" | "outbox" | "echo" | "scores" | "uploads" | "downloads";
+export type JobName =
+  "refresh" | "outbox" | "echo" | "scores" | "receipts" | "ahead" | "downloads" | "uploads";
 
 export type Account = ReturnType<typeof createAccount>;
 
@@ -21,6 +22,5 @@ export function createAccount({ backend, storage, files }: Services, identity: I
     wake: (job: JobName, delayMs?: number) => workers.get(job)?.wake(delayMs),
     unitRequests: sharedByKey<Unit>(),
     scoreRequests: sharedByKey<TakeScore | null>(),
-    uploads: sharedByKey<void>(),
   };
 }

@@ -1,4 +1,4 @@
-import { isEntitled } from "@/rules/unlocking";
+import { isEntitled } from "@/rules/entitlement";
 import type { RootState } from "@/state/reducer";
 
 /** `loading` is an account that this device has yet to fetch for the first time. */
@@ -18,4 +18,4 @@ export const selectIsEditor = (state: RootState) => state.session.grants.isEdito
 export const selectIsPreview = (state: RootState) => state.session.isPreview;
 
 export const selectIsEntitled = ({ session, device }: RootState) =>
-  isEntitled(session.grants.entitlement, device.now);
+  isEntitled(session.grants.entitlement, new Date(device.now));

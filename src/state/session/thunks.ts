@@ -29,9 +29,12 @@ export const resetPassword =
 /** Unsent work stays on the device for this account's next sign-in. */
 export const signOut =
   (): AppThunk =>
-  async (dispatch, _getState, { backend }) => {
-    await backend.accounts.signOut();
-    await dispatch(switchAccount(null));
+  async (dispatch, _getState, { backend, session }) => {
+    if (!session.account) return;
+    await Promise.all([
+      backend.accounts.signOut(session.account.uid),
+      dispatch(switchAccount(null)),
+    ]);
   };
 
 /** Calls a Cloud Function as the signed-in account. Rejects with a `Failure`. */

@@ -1,60 +1,83 @@
+import { Failure } from "@/data/failure";
 import { createWorker } from "@/services/worker";
+import { selectCatalog } from "@/state/course/selectors";
 import { fetchCatalog, fetchUnitsAhead } from "@/state/course/thunks";
-import { selectHasLibrary } from "@/state/learner/selectors";
+import { selectIsOnline } from "@/state/device/slice";
+import { keepIncludedUnits, runDownloads } from "@/state/downloads/job";
+import { selectHasLibrary, selectUser } from "@/state/learner/selectors";
 import { libraryLoaded } from "@/state/learner/slice";
 import { settleStanding, settleUnit } from "@/state/learner/thunks";
 import { syncPerformanceMedia } from "@/state/performances/uploads";
+import { verifySavedReceipts } from "@/state/purchases/thunks";
 import type { Account, JobName } from "@/state/session/account";
 import { scorePendingTakes } from "@/state/takes/pending";
+import { discardOldTakes } from "@/state/takes/scoring";
 import { accountThunk, type AppThunk } from "@/state/thunk";
 
 import { drainOutbox } from "./outbox";
 import { pullAccount, pullEcho } from "./pull";
 import { syncNow } from "./thunks";
 
+type Job = () => AppThunk;
+
+const whenOnline =
+  (...steps: Job[]): Job =>
+  () =>
+    accountThunk(async ({ dispatch, getState }) => {
+      if (!selectIsOnline(getState())) return;
+      for (const step of steps) await dispatch(step());
+    });
+
 /** Draws the consequences of what another device, or a newer course, has brought. */
 const settleNews = () =>
   accountThunk(async ({ dispatch, getState, wake }) => {
     await dispatch(settleStanding());
     for (const unit of Object.values(getState().course.units)) await dispatch(settleUnit(unit));
+    for (const job of ["uploads", "ahead", "downloads"] as const) wake(job);
+  });
+
+const loadLibrary = () =>
+  accountThunk(async ({ dispatch, local, wake }) => {
+    dispatch(libraryLoaded(await local.archive.load("library")));
     wake("uploads");
-    wake("downloads");
+    await dispatch(discardOldTakes());
   });
 
 const refresh = () =>
-  accountThunk(async ({ dispatch, getState, local, wake }) => {
-    if (!selectHasLibrary(getState())) {
-      dispatch(libraryLoaded(await local.archive.load("library")));
-      wake("uploads");
+  accountThunk(async ({ dispatch, getState, services: { backend }, uid }) => {
+    if (!selectHasLibrary(getState())) await dispatch(loadLibrary());
+    // A device with nothing to show tries even offline, so that its screen can say what is wrong.
+    const canShowCourse = selectUser(getState()) && selectCatalog(getState());
+    if (canShowCourse && !selectIsOnline(getState())) return;
+    try {
+      await Promise.all([dispatch(fetchCatalog()), dispatch(pullAccount())]);
+    } catch (error) {
+      const isShutOut = error instanceof Failure && !error.isTemporary;
+      // Deleted on another device. Signing out leads to the wipe.
+      if (isShutOut && !(await backend.accountExists(uid))) await backend.accounts.signOut(uid);
+      throw error;
     }
-    await Promise.all([dispatch(fetchCatalog()), dispatch(pullAccount())]);
-    await dispatch(settleNews());
-  });
-
-const echo = () =>
-  accountThunk(async ({ dispatch }) => {
-    await dispatch(pullEcho());
     await dispatch(settleNews());
   });
 
 /** Each job runs and backs off alone, so a slow upload never holds up progress. */
-const JOBS: [JobName, () => AppThunk][] = [
+const JOBS: [JobName, Job][] = [
   ["refresh", refresh],
-  ["outbox", drainOutbox],
-  ["echo", echo],
-  ["scores", scorePendingTakes],
+  ["outbox", whenOnline(drainOutbox)],
+  ["echo", whenOnline(pullEcho, settleNews)],
+  ["scores", whenOnline(scorePendingTakes)],
+  ["receipts", whenOnline(verifySavedReceipts)],
+  ["ahead", whenOnline(fetchUnitsAhead, keepIncludedUnits)],
+  ["downloads", runDownloads],
   ["uploads", syncPerformanceMedia],
-  ["downloads", fetchUnitsAhead],
 ];
 
 export const startJobs =
   ({ workers }: Account): AppThunk<void> =>
   (dispatch) => {
     for (const [name, job] of JOBS) {
-      workers.set(
-        name,
-        createWorker(() => dispatch(job())),
-      );
+      const worker = createWorker(() => dispatch(job()));
+      workers.set(name, worker);
     }
     dispatch(syncNow());
   };

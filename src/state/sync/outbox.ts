@@ -1,12 +1,11 @@
 import { Failure } from "@/data/failure";
 import { recordKey, type LearnerRecord } from "@/data/records";
-import { selectIsOnline } from "@/state/device/slice";
 import { saveOrWarn } from "@/state/device/thunks";
 import { recordsChanged } from "@/state/events";
 import { recordsArrived } from "@/state/learner/slice";
 import { accountThunk, type AppThunk } from "@/state/thunk";
 
-import { changeRefused, changesConfirmed } from "./slice";
+import { changeRefused, changesConfirmed, outboxSaveEnded } from "./slice";
 
 /** Firestore's rules may look up only 20 documents for one transaction. */
 const BATCH_SIZE = 10;
@@ -19,11 +18,14 @@ const isMidLine = (record: LearnerRecord) => record.kind === "progress" && !reco
 
 /** The one way to change a learner's records: show them, save them, then have them sent. */
 export const commit = (records: LearnerRecord[]) =>
-  accountThunk(async ({ dispatch, local, wake }) => {
+  accountThunk(async ({ dispatch, getState, local, wake }) => {
     if (records.length === 0) return;
     dispatch(recordsChanged(records));
+    const { outbox, hasUnsaved } = getState().sync;
     const rows = Object.fromEntries(records.map((record) => [recordKey(record), record]));
-    await dispatch(saveOrWarn(local.tables.set("outbox", rows)));
+    const saving = local.tables.set("outbox", hasUnsaved ? outbox : rows);
+    const isSaved = await dispatch(saveOrWarn(saving));
+    if (hasUnsaved || !isSaved) dispatch(outboxSaveEnded({ isSaved }));
     wake("outbox", records.every(isMidLine) ? MID_LINE_MS : SOON_MS);
   });
 
@@ -31,13 +33,14 @@ const deliver = (batch: LearnerRecord[]) =>
   accountThunk(async ({ dispatch, getState, remote, local, wake }) => {
     const merged = await remote.push(batch);
     dispatch(recordsArrived(merged));
-    await local.archive.add(merged);
+    const isArchived = await dispatch(saveOrWarn(local.archive.add(merged)));
     // A record that changed again while it travelled stays for the next round.
     const done = batch.filter((record) => getState().sync.outbox[recordKey(record)] === record);
     dispatch(changesConfirmed(done));
-    await Promise.all(done.map((record) => local.tables.remove("outbox", recordKey(record))));
     wake("echo", ECHO_MS);
-    if (batch.some(({ kind }) => kind === "performances")) wake("uploads");
+    // Otherwise the saved outbox is the device's only copy. Sending it again does no harm.
+    if (!isArchived) return;
+    await Promise.all(done.map((record) => local.tables.remove("outbox", recordKey(record))));
   });
 
 const send = (batch: LearnerRecord[]): AppThunk =>
@@ -54,7 +57,6 @@ const send = (batch: LearnerRecord[]): AppThunk =>
 
 export const drainOutbox = () =>
   accountThunk(async ({ dispatch, getState }) => {
-    if (!selectIsOnline(getState())) return;
     const { outbox, refused } = getState().sync;
     const waiting = Object.values(outbox).filter((record) => !refused[recordKey(record)]);
     while (waiting.length > 0) await dispatch(send(waiting.splice(0, BATCH_SIZE)));

@@ -10,9 +10,11 @@ type SyncState = {
   refused: Record<string, true>;
   /** Collections that this device has written to since it last read them. */
   written: Partial<Record<RecordKind, true>>;
+  /** Whether the outbox holds changes that the device had no room for. */
+  hasUnsaved: boolean;
 };
 
-const initialState: SyncState = { outbox: {}, refused: {}, written: {} };
+const initialState: SyncState = { outbox: {}, refused: {}, written: {}, hasUnsaved: false };
 
 export const syncSlice = createSlice({
   name: "sync",
@@ -23,6 +25,9 @@ export const syncSlice = createSlice({
         delete state.outbox[recordKey(record)];
         state.written[record.kind] = true;
       }
+    },
+    outboxSaveEnded(state, { payload }: PayloadAction<{ isSaved: boolean }>) {
+      state.hasUnsaved = !payload.isSaved;
     },
     changeRefused(state, { payload: key }: PayloadAction<string>) {
       state.refused[key] = true;
@@ -47,5 +52,5 @@ export const syncSlice = createSlice({
       }),
 });
 
-export const { changesConfirmed, changeRefused, refusalsCleared, collectionRequested } =
-  syncSlice.actions;
+export const { changesConfirmed, changeRefused, refusalsCleared } = syncSlice.actions;
+export const { outboxSaveEnded, collectionRequested } = syncSlice.actions;

@@ -1,7 +1,6 @@
 import { Failure } from "@/data/failure";
 import type { LateScore, PendingTake } from "@/data/local";
 import { loadUnit } from "@/state/course/thunks";
-import { selectIsOnline } from "@/state/device/slice";
 import { saveOrWarn } from "@/state/device/thunks";
 import { accountThunk } from "@/state/thunk";
 
@@ -42,7 +41,6 @@ const FAILURES_A_ROUND = 3;
 /** Full lines go first, since mastery waits on them. */
 export const scorePendingTakes = () =>
   accountThunk(async ({ dispatch, getState }) => {
-    if (!selectIsOnline(getState())) return;
     const takes = Object.values(getState().takes.pending);
     const errors: unknown[] = [];
     for (const take of takes.sort((a, b) => Number(!!a.range) - Number(!!b.range))) {

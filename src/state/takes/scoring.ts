@@ -35,6 +35,13 @@ export const discardUnusedTakes = (paths: (string | undefined)[]) =>
     }
   });
 
+/** Removes the takes that were still on screen when the app last stopped. */
+export const discardOldTakes = () =>
+  accountThunk(async ({ dispatch, local }) => {
+    const found = await local.files.list(local.takesFolder);
+    await dispatch(discardUnusedTakes(found.map(({ path }) => path)));
+  });
+
 const keepIfBest = ({ line_id: lineId, audio_path: path }: PendingTake, score: number) =>
   accountThunk(async ({ dispatch, getState, local }) => {
     const best = selectBestTakes(getState())[lineId];

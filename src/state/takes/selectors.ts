@@ -32,8 +32,9 @@ export const selectLateScores = createSelector(
 
 export const selectTakePathsInUse = createSelector(
   [(state: RootState) => state.takes],
-  ({ pending, best, latest }) =>
+  ({ sent, pending, best, latest }) =>
     new Set([
+      ...Object.values(sent),
       ...Object.values(pending).map((take) => take.audio_path),
       ...Object.values(best).map((take) => take.path),
       ...Object.values(latest),

@@ -7,6 +7,8 @@ import { accountOpened } from "@/state/events";
 type Slot = "step" | "word";
 
 type TakesState = {
+  /** Paths of the takes that the drill is waiting on, by id. */
+  sent: Record<string, string>;
   pending: Record<string, PendingTake>;
   /** By line id. */
   best: Record<string, BestTake>;
@@ -15,7 +17,7 @@ type TakesState = {
   latest: Partial<Record<Slot, string>>;
 };
 
-const initialState: TakesState = { pending: {}, best: {}, late: {}, latest: {} };
+const initialState: TakesState = { sent: {}, pending: {}, best: {}, late: {}, latest: {} };
 
 export const takesSlice = createSlice({
   name: "takes",
@@ -24,10 +26,14 @@ export const takesSlice = createSlice({
     takeRecorded(state, { payload }: PayloadAction<{ slot: Slot; path: string }>) {
       state.latest[payload.slot] = payload.path;
     },
+    takeSent(state, { payload }: PayloadAction<PendingTake>) {
+      state.sent[payload.id] = payload.audio_path;
+    },
     takeLeftPending(state, { payload }: PayloadAction<PendingTake>) {
       state.pending[payload.id] = payload;
     },
     takeSettled(state, { payload: id }: PayloadAction<string>) {
+      delete state.sent[id];
       delete state.pending[id];
     },
     bestTakeMade(state, { payload }: PayloadAction<{ lineId: string; take: BestTake }>) {
@@ -48,5 +54,5 @@ export const takesSlice = createSlice({
     }),
 });
 
-export const { takeRecorded, takeLeftPending, takeSettled, bestTakeMade } = takesSlice.actions;
-export const { lateScoreArrived, lateScoreSeen } = takesSlice.actions;
+export const { takeRecorded, takeSent, takeLeftPending, takeSettled } = takesSlice.actions;
+export const { bestTakeMade, lateScoreArrived, lateScoreSeen } = takesSlice.actions;

@@ -15,7 +15,7 @@ import { commit } from "@/state/sync/outbox";
 import { accountThunk } from "@/state/thunk";
 
 import { discardUnusedTakes, recordAttempt, requestScore, settleTake, type Take } from "./scoring";
-import { lateScoreSeen, takeLeftPending, takeRecorded } from "./slice";
+import { lateScoreSeen, takeLeftPending, takeRecorded, takeSent } from "./slice";
 
 /** With the saving before it, the learner never waits longer than 8 s. */
 const PATIENCE_MS = 7_000;
@@ -46,6 +46,7 @@ const scoreNow = (take: Take) =>
 
 const scoreOrQueue = (take: PendingTake, recording: Recording) =>
   accountThunk(async ({ dispatch, getState, local, wake }): Promise<TakeOutcome> => {
+    dispatch(takeSent(take));
     await local.tables.set("pendingTakes", { [take.id]: take });
     const outcome = await dispatch(scoreNow(take)).catch((error): TakeOutcome => {
       const canWait = error instanceof Failure && error.isTemporary && !selectIsPreview(getState());
@@ -74,7 +75,7 @@ export const submitTake = (recording: Recording) =>
   accountThunk(async ({ dispatch, getState, local, services }): Promise<TakeOutcome> => {
     const { unit, line, range, chunkIndex, samples } = recording;
     const id = services.newId();
-    const audio_path = `${local.folder}/takes/${id}.wav`;
+    const audio_path = `${local.takesFolder}/${id}.wav`;
     const created_at = new Date().toISOString();
     const take = { id, unit_id: unit.id, line_id: line.id, range, audio_path, created_at };
     const slot = chunkIndex === null ? "word" : "step";
