@@ -12,6 +12,7 @@ export { IconButton } from "./IconButton";
 export { Loading } from "./Loading";
 export { Message } from "./Message";
 export { Notice } from "./Notice";
+export { OptionCard } from "./OptionCard";
 export { ProgressBar } from "./ProgressBar";
 export { RichText } from "./RichText";
 export { Row } from "./Row";

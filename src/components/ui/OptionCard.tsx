@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { radius, space } from "@/theme";
+
+import { Card } from "./Card";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type Props = { picture: ReactNode; title: string; detail: string; onPress: () => void };
+
+/** A large choice that acts on the first tap. */
+export function OptionCard({ picture, title, detail, onPress }: Props) {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.target}>
+      <Card style={styles.card}>
+        {picture}
+        <View style={styles.texts}>
+          <Text variant="heading">{title}</Text>
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        </View>
+        <Icon name="chevron-right" size={16} color="muted" />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { borderRadius: radius.card },
+  card: { flexDirection: "row", alignItems: "center", gap: space.md },
+  texts: { flex: 1 },
+});
