@@ -13,15 +13,17 @@ export type Routes = {
   SignUp: undefined;
   SignIn: undefined;
   ResetPassword: undefined;
+  Arriving: undefined;
   Placement: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Unit: { unitId: string };
   Dialogue: { unitId: string };
   Lesson: { unitId: string; lineId: string };
-  Perform: { unitId: string };
+  Perform: { unitId: string; partId?: string };
   Performance: { performanceId: string };
   RadioPlay: { storyId: string };
+  LevelUp: undefined;
   Character: { characterId: string };
 
   Cards: undefined;

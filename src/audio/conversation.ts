@@ -6,7 +6,7 @@ import { trimSilence } from "./silence";
 
 const PAUSE_MS = 350;
 /** Long enough to read a stage caption before its line. */
-const CAPTION_PAUSE_MS = 1600;
+export const CAPTION_PAUSE_MS = 1600;
 
 /** Makes a raw recording fit to stand beside the course's other voices. */
 export const tidyTake = (samples: Samples): Samples => evenLoudness(trimSilence(samples));

@@ -14,3 +14,8 @@ export function emphasisRuns(note: string): Run[] {
     })
     .filter((run) => run.text !== "");
 }
+
+export const withoutEmphasis = (note: string): string =>
+  emphasisRuns(note)
+    .map((run) => run.text)
+    .join("");

@@ -6,7 +6,7 @@ import type { Mood } from "@/data/line";
 import { useMediaSource } from "@/hooks/useMediaSource";
 import { useColors } from "@/theme";
 
-import { isDrawn, type Person } from "./cast";
+import { isDrawn, type Person } from "./person";
 
 export type Props = {
   person: Person;

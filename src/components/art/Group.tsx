@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Mood } from "@/data/line";
 
-import type { Person } from "./cast";
+import type { Person } from "./person";
 import { Portrait } from "./Portrait";
 
 type Props = { people: Person[]; size: number; mood?: Mood };

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "./Avatar";
 import { Face, type Props } from "./Face";
-import { isDrawn } from "./cast";
+import { isDrawn } from "./person";
 
 /** A bust that stands on the edge below it. A photo has a background, so it goes in a circle. */
 export function Portrait({ size, ...face }: Props) {

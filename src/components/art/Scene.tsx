@@ -5,7 +5,7 @@ import type { Mood } from "@/data/line";
 import type { SceneName } from "@/data/unit";
 import { size, space, useColors } from "@/theme";
 
-import type { Person } from "./cast";
+import type { Person } from "./person";
 import { Portrait } from "./Portrait";
 import { SCENE_DRAWINGS, SCENE_HEIGHT, SCENE_WIDTH } from "./sceneDrawings";
 

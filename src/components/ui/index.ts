@@ -4,6 +4,7 @@ export { Card, Divider, ListCard } from "./Card";
 export { Chip } from "./Chip";
 export { ChoiceGroup } from "./ChoiceGroup";
 export { ConfirmSheet } from "./ConfirmSheet";
+export { FailureNotice } from "./FailureNotice";
 export { FormField } from "./FormField";
 export { Hero } from "./Hero";
 export { Icon, type IconName } from "./Icon";

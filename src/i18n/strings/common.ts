@@ -12,6 +12,16 @@ export const common = {
   step: ["Paso {{step}} de {{total}}", "Step {{step}} of {{total}}"],
   showPassword: ["Mostrar contraseña", "Show password"],
   hidePassword: ["Ocultar contraseña", "Hide password"],
+  tabs: {
+    course: ["Curso", "Course"],
+    cast: ["Personajes", "Characters"],
+    settings: ["Ajustes", "Settings"],
+    editor: ["Editor", "Editor"],
+  },
+  crash: {
+    title: ["Algo salió mal", "Something went wrong"],
+    message: ["Tu progreso está a salvo.", "Your progress is safe."],
+  },
   failure: {
     offline: [
       "No hay conexión. Revisa tu internet e intenta de nuevo.",

@@ -1,0 +1,3 @@
+import type { Strings } from "../pairs";
+
+export const paywall = {} as const satisfies Strings;

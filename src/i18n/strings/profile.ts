@@ -1,0 +1,3 @@
+import type { Strings } from "../pairs";
+
+export const profile = {} as const satisfies Strings;

@@ -1,0 +1,21 @@
+import { joinTurns } from "@/audio/conversation";
+import { decodeWav } from "@/audio/wav";
+import type { Recital } from "@/data/local";
+import type { Unit } from "@/data/unit";
+import { accountThunk } from "@/state/thunk";
+
+import { savePerformance } from "./thunks";
+
+/** Joins the learner's turns and the other parts into one performance. Rejects with a `Failure`. */
+export const finishRecital = (unit: Unit, { character_id, turns }: Recital) =>
+  accountThunk(async ({ dispatch, services: { files, media } }) => {
+    const wavs = await Promise.all(
+      unit.lines.map((line) => {
+        const path = line.character_id === character_id && turns[line.id];
+        return path ? files.readBytes(path) : media.bytes(line.character_audio_url);
+      }),
+    );
+    const { samples, times } = joinTurns(wavs.map((wav) => ({ samples: decodeWav(wav) })));
+    const lineTimes = unit.lines.map((line, index) => ({ ...times[index]!, line_id: line.id }));
+    return dispatch(savePerformance({ unit, characterId: character_id, samples, lineTimes }));
+  });
