@@ -1,0 +1,16 @@
+import { StyleSheet } from "react-native";
+
+import { RichText } from "@/components/ui";
+import type { Line } from "@/data/line";
+
+/** What happens on stage just before a line. */
+export function StageCaption({ line }: { line: Line }) {
+  if (!line.caption_es) return null;
+  return (
+    <RichText centered style={styles.caption}>
+      {line.caption_es}
+    </RichText>
+  );
+}
+
+const styles = StyleSheet.create({ caption: { fontStyle: "italic" } });

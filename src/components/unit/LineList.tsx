@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "@/components/art/Avatar";
+import { Chip, IconBadge, ListCard, Row } from "@/components/ui";
+import type { Line } from "@/data/line";
+import type { Unit } from "@/data/unit";
+import { useCharacters } from "@/hooks/useCourse";
+import { selectResumePlace } from "@/state/course/resume";
+import { useAppSelector } from "@/state/hooks";
+import { selectLineProgress } from "@/state/learner/selectors";
+import type { RootState } from "@/state/reducer";
+import { selectIsAwaitingScore } from "@/state/takes/selectors";
+import { radius, useColors } from "@/theme";
+
+const MARK = 24;
+
+export function LineList({ unit }: { unit: Unit }) {
+  const navigation = useNavigation();
+  const characters = useCharacters(unit.character_ids);
+  return (
+    <ListCard>
+      {unit.lines.map((line) => {
+        const speaker = characters.find(({ id }) => id === line.character_id);
+        return (
+          <Row
+            key={line.id}
+            title={line.text_en}
+            english
+            leading={speaker && <Avatar person={speaker} mood={line.mood} size={34} />}
+            trailing={<MasteryMark line={line} />}
+            onPress={() => navigation.navigate("Lesson", { unitId: unit.id, lineId: line.id })}
+          />
+        );
+      })}
+    </ListCard>
+  );
+}
+
+function selectStanding(state: RootState, { id, unit_id }: Line) {
+  if (selectLineProgress(state, id)?.mastered) return "mastered";
+  if (selectIsAwaitingScore(state, id)) return "pending";
+  return selectResumePlace(state, unit_id)?.line_id === id ? "next" : "open";
+}
+
+function MasteryMark({ line }: { line: Line }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const standing = useAppSelector((state) => selectStanding(state, line));
+  if (standing === "next") return <Chip label={t("unit.resumeHere")} />;
+  return (
+    <View role="img" aria-label={t(`unit.mark.${standing}`)}>
+      {standing === "mastered" && <IconBadge icon="check" tone="right" size={MARK} />}
+      {standing === "pending" && <IconBadge icon="hourglass-half" tone="cue" size={MARK} />}
+      {standing === "open" && <View style={[styles.ring, { borderColor: colors.outline }]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { width: MARK, height: MARK, borderWidth: 2, borderRadius: radius.round },
+});

@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { Scene } from "@/components/art/Scene";
+import { Text, Touchable } from "@/components/ui";
+import type { Unit } from "@/data/unit";
+import { useCharacters } from "@/hooks/useCourse";
+import { radius, size, space } from "@/theme";
+
+/** The scene, with each speaker's name and role under them. */
+export function Speakers({ unit }: { unit: Unit }) {
+  const navigation = useNavigation();
+  const characters = useCharacters(unit.character_ids);
+  const sideOf = (index: number) =>
+    index === 0 ? styles.left : index === characters.length - 1 ? styles.right : styles.centre;
+  return (
+    <View>
+      <Scene scene={unit.scene} people={characters} style={styles.scene} />
+      <View style={styles.names}>
+        {characters.map(({ id, name, role_es }, index) => (
+          <Touchable
+            key={id}
+            onPress={() => navigation.navigate("Character", { characterId: id })}
+            style={styles.name}
+          >
+            <Text variant="strong" style={sideOf(index)}>
+              {name}
+            </Text>
+            <Text variant="small" color="muted" lang="es" style={sideOf(index)}>
+              {role_es}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { borderRadius: radius.card },
+  names: { flexDirection: "row", gap: space.sm },
+  name: { flex: 1, minHeight: size.target, paddingTop: space.sm },
+  left: { textAlign: "left" },
+  centre: { textAlign: "center" },
+  right: { textAlign: "right" },
+});
