@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "@/components/art/Avatar";
+import { Card, RichText, Text } from "@/components/ui";
+import type { UnitSummary } from "@/data/catalog";
+import { useCharacter } from "@/hooks/useCharacter";
+import { space } from "@/theme";
+
+export function Teaser({ unit, next }: { unit: UnitSummary; next: UnitSummary | undefined }) {
+  const { t } = useTranslation();
+  const coming = (next ?? unit).character_ids;
+  const face = useCharacter(coming.find((id) => !unit.character_ids.includes(id)) ?? coming[0]);
+  if (!unit.teaser_es) return null;
+  return (
+    <Card color="deep" style={styles.card}>
+      {face && <Avatar person={face} size={64} />}
+      <View style={styles.texts}>
+        <Text variant="eyebrow" color="cue" role="heading">
+          {t(next ? "perform.saved.nextEpisode" : "perform.saved.epilogue")}
+        </Text>
+        <RichText color="onMain">{unit.teaser_es}</RichText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: space.md },
+  texts: { flex: 1, gap: space.xs },
+});
