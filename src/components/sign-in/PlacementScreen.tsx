@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+
+import { castMember } from "@/components/art/person";
+import { Group } from "@/components/art/Group";
+import { Hero, IconBadge, OptionCard, Screen, Text } from "@/components/ui";
+import { PLACEMENTS } from "@/data/learner";
+import { COACHES } from "@/data/unit";
+import { useAppDispatch } from "@/state/hooks";
+import { choosePlacement } from "@/state/learner/thunks";
+
+const ICONS = { from_zero: "seedling", knows_some: "comment-dots" };
+
+export function PlacementScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <Screen
+      hero={
+        <Hero height={280}>
+          <Group people={COACHES.map(castMember)} size={220} />
+        </Hero>
+      }
+    >
+      <Text variant="display" role="heading">
+        {t("signIn.placement.title")}
+      </Text>
+      <Text variant="lead" color="muted">
+        {t("signIn.placement.intro")}
+      </Text>
+      {PLACEMENTS.map((placement) => (
+        <OptionCard
+          key={placement}
+          picture={<IconBadge icon={ICONS[placement]} size={56} />}
+          title={t(`signIn.placement.${placement}`)}
+          detail={t(`signIn.placement.${placement}Detail`)}
+          onPress={() => dispatch(choosePlacement(placement))}
+        />
+      ))}
+      <Text variant="small" color="muted" centered>
+        {t("signIn.placement.later")}
+      </Text>
+    </Screen>
+  );
+}
