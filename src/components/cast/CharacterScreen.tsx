@@ -5,8 +5,7 @@ import type { ScreenProps } from "@/app/routes";
 import { Portrait } from "@/components/art/Portrait";
 import { PlaybackNotice } from "@/components/audio/PlaybackNotice";
 import { Hero, IconBadge, Message, Screen, Text, TopBar } from "@/components/ui";
-import { useCharacter } from "@/hooks/useCharacter";
-import { useStoryOrder } from "@/hooks/useCourse";
+import { useCharacters, useStoryOrder } from "@/hooks/useCourse";
 import { selectKnowledge, selectMetCharacterIds } from "@/state/course/cast";
 import { useAppSelector } from "@/state/hooks";
 import { space, Theme } from "@/theme";
@@ -18,7 +17,7 @@ import { VoiceButton } from "./VoiceButton";
 
 export function CharacterScreen({ route }: ScreenProps<"Character">) {
   const { characterId } = route.params;
-  const character = useCharacter(characterId);
+  const [character] = useCharacters([characterId]);
   const storyOrder = useStoryOrder(character?.story_id);
   const isMet = useAppSelector((state) => selectMetCharacterIds(state).has(characterId));
   const knowledge = useAppSelector((state) => selectKnowledge(state, characterId));

@@ -19,7 +19,7 @@ export function LateScores() {
   const mastered = results.filter(({ outcome }) => outcome === "mastered");
   const shown = mastered.length > 0 ? mastered : results.slice(0, 1);
   if (!shown[0]) return null;
-  const { outcome, text_en: line, score, unit_id: unitId, line_id: lineId } = shown[0];
+  const { outcome, text_en: line, unit_id: unitId, line_id: lineId } = shown[0];
 
   function dismiss() {
     for (const { line_id } of shown) void dispatch(dismissLateScore(line_id));
@@ -36,7 +36,7 @@ export function LateScores() {
         <Notice
           kind={outcome === "failed" ? "waiting" : "success"}
           title={t("course.lateScore.title")}
-          message={t(`course.lateScore.${outcome}`, { count: shown.length, line, score })}
+          message={t(`course.lateScore.${outcome}`, { count: shown.length, line })}
         >
           {outcome !== "mastered" && (
             <Chip tone="primary" label={t("course.lateScore.open")} onPress={openLine} />

@@ -34,14 +34,13 @@ function FactRow({ character_id, text_es }: UnitSummary["facts"][number]) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const character = useCharacter(character_id);
-  if (!character) return null;
   return (
     <Row
       title={t("perform.saved.learned", { name: character.name })}
       titleVariant="strong"
       detail={withoutEmphasis(text_es)}
       leading={<Avatar person={character} size={size.target} />}
-      onPress={() => navigation.navigate("Character", { characterId: character.id })}
+      onPress={() => navigation.navigate("Character", { characterId: character_id })}
     />
   );
 }

@@ -24,9 +24,7 @@ export function SaidLine({ line, isMine, takePath, isBusy, onRetake }: Props) {
   const number = line.order;
   return (
     <View style={[styles.row, isMine && styles.mine]}>
-      {speaker && (
-        <Avatar person={speaker} mood={line.mood} size={size.target} facingLeft={isMine} />
-      )}
+      <Avatar person={speaker} mood={line.mood} size={size.target} facingLeft={isMine} />
       <View style={[styles.speech, isMine && styles.mine]}>
         <Card color="tint" style={styles.bubble}>
           <SpokenText

@@ -29,7 +29,7 @@ export function StageControls({ recital }: Props) {
 function MainAction({ recital }: Props) {
   const { t } = useTranslation();
   const { line, isMyTurn, isInterrupted, isBusy, recorder, resume, save } = recital;
-  const name = useCharacter(line?.character_id)?.name ?? "";
+  const { name } = useCharacter(line?.character_id ?? "");
   if (!line) return <Button tone="cue" label={t("perform.save")} busy={isBusy} onPress={save} />;
   if (isMyTurn) return <RecordButton recorder={recorder} hint={t("perform.holdToSpeak")} />;
   if (isInterrupted) return <Button icon="play" label={t("perform.resume")} onPress={resume} />;

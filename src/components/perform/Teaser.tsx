@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/art/Avatar";
 import { Card, RichText, Text } from "@/components/ui";
 import type { UnitSummary } from "@/data/catalog";
-import { useCharacter } from "@/hooks/useCharacter";
+import { useCharacters } from "@/hooks/useCourse";
 import { space } from "@/theme";
 
 export function Teaser({ unit, next }: { unit: UnitSummary; next: UnitSummary | undefined }) {
   const { t } = useTranslation();
-  const coming = (next ?? unit).character_ids;
-  const face = useCharacter(coming.find((id) => !unit.character_ids.includes(id)) ?? coming[0]);
+  const coming = useCharacters((next ?? unit).character_ids);
+  const face = coming.find(({ id }) => !unit.character_ids.includes(id)) ?? coming[0];
   if (!unit.teaser_es) return null;
   return (
     <Card color="deep" style={styles.card}>

@@ -21,7 +21,7 @@ export function TurnCard({ line }: { line: Line }) {
     <Announced message={t("perform.yourTurn")}>
       <Card color="cue" style={styles.card}>
         <View style={styles.heading}>
-          {speaker && <Avatar person={speaker} mood={line.mood} size={size.target} />}
+          <Avatar person={speaker} mood={line.mood} size={size.target} />
           <Text variant="heading" color="onCue" role="heading">
             {t("perform.yourTurn")}
           </Text>

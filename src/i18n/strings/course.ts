@@ -46,10 +46,7 @@ export const course = {
   },
   lateScore: {
     title: ["Llegó tu puntuación", "Your score is in"],
-    mastered_one: [
-      "¡Dominaste «{{line}}» con {{score}}!",
-      "You mastered “{{line}}” with {{score}}!",
-    ],
+    mastered_one: ["¡Dominaste «{{line}}»!", "You mastered “{{line}}”!"],
     mastered_other: ["¡Dominaste {{count}} líneas más!", "You mastered {{count}} more lines!"],
     passed: [
       "Aprobaste «{{line}}». Solo faltan sus ejercicios.",
