@@ -1,0 +1,12 @@
+import { test } from "node:test";
+
+import fc from "fast-check";
+
+import { HISTORY_SEED, histories, playHistory } from "./support/history";
+import { simulatedWorld } from "./support/world";
+
+test("in 1,000 histories of two phones, nothing is lost, doubled or shown to another account", () =>
+  fc.assert(
+    fc.asyncProperty(histories, (history) => playHistory(simulatedWorld(), history)),
+    { seed: HISTORY_SEED, numRuns: 1_000 },
+  ));

@@ -1,0 +1,101 @@
+import { Failure } from "@/data/failure";
+import type { Entitlement } from "@/data/learner";
+import type { Identity } from "@/data/local";
+import { learnerRecordSchema, recordKey, type LearnerRecord } from "@/data/records";
+import { isSameData, mergeRecord } from "@/rules/merge";
+import type { Backend, Remote } from "@/services/backend";
+
+type Stored = { uid: string; record: LearnerRecord; seconds: number };
+
+/** Firebase in memory, quick enough for a thousand histories. emulators.test.ts has the real one. */
+export function createServer() {
+  const documents = new Map<string, Stored>();
+  const server = {
+    reads: 0,
+    writes: 0,
+    entitlements: new Map<string, Entitlement>(),
+    deleted: new Set<string>(),
+    isRefusing: false,
+    refuses: (_record: LearnerRecord) => false,
+    newLogin: async (name: string) => ({
+      uid: name,
+      email: `${name}@tuturno.test`,
+      password: name,
+    }),
+    recordsOf: async (uid: string, kind: string) => storedFor(uid, kind).map((s) => s.record.data),
+    connect,
+  };
+
+  const storedFor = (uid: string, kind: string) =>
+    [...documents.values()].filter((each) => each.uid === uid && each.record.kind === kind);
+
+  function write(uid: string, incoming: LearnerRecord) {
+    const key = `${uid}/${recordKey(incoming)}`;
+    const held = documents.get(key)?.record;
+    const record = learnerRecordSchema.parse(mergeRecord(held?.data, incoming));
+    server.reads++;
+    if (!isSameData(record, held)) documents.set(key, { uid, record, seconds: ++server.writes });
+    return record;
+  }
+
+  /** One device's client. Like Firebase Auth, it remembers who is signed in over a restart. */
+  function connect(): Backend {
+    let current: Identity | null = null;
+    let listener = (_identity: Identity | null) => {};
+
+    async function signIn(email: string, password: string) {
+      if (!email.startsWith(`${password}@`)) return "wrong_credentials" as const;
+      listener((current = { uid: password, email }));
+      return null;
+    }
+
+    function remoteFor(uid: string): Remote {
+      const admit = () => {
+        if (current?.uid !== uid) throw new Failure("signed_out");
+        if (server.isRefusing || server.deleted.has(uid)) throw new Failure("denied");
+      };
+      return {
+        async read(path, schema) {
+          admit();
+          server.reads++;
+          const user = documents.get(`${uid}/${path}`)?.record.data;
+          const data = path.startsWith("users/") ? user : server.entitlements.get(uid);
+          return data ? schema.parse(data) : null;
+        },
+        async push(records) {
+          admit();
+          if (records.some(server.refuses)) throw new Failure("denied");
+          return records.map((record) => write(uid, record));
+        },
+        async changes(kind, since) {
+          admit();
+          const news = storedFor(uid, kind).filter((each) => each.seconds > (since?.seconds ?? 0));
+          server.reads += Math.max(1, news.length);
+          const seconds = Math.max(...news.map((each) => each.seconds));
+          const cursor = news.length > 0 ? { seconds, nanoseconds: 0 } : undefined;
+          return { records: news.map((each) => each.record), cursor };
+        },
+        call: () => Promise.reject(new Failure("not_found")),
+        isEditor: async () => false,
+      };
+    }
+
+    return {
+      remoteFor,
+      accountExists: async (uid) => !server.deleted.has(uid),
+      accounts: {
+        watch: (next) => (listener = next)(current),
+        signIn,
+        signUp: signIn,
+        resetPassword: async () => null,
+        confirmPassword: async (password) =>
+          password === current?.uid ? null : "wrong_credentials",
+        async signOut(uid) {
+          if (current?.uid === uid) listener((current = null));
+        },
+      },
+    };
+  }
+
+  return server;
+}
