@@ -1,10 +1,11 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import Animated, { useReducedMotion } from "react-native-reanimated";
+import { Animated, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Avatar } from "@/components/art/Avatar";
 import { Text } from "@/components/ui";
 import { useCharacters } from "@/hooks/useCourse";
+import { useEased } from "@/hooks/useEased";
 import { size, space } from "@/theme";
 
 import type { Cue } from "./track";
@@ -15,7 +16,6 @@ type Props = { characterIds: string[]; cue: Cue };
 export function Spotlight({ characterIds, cue: { line, isLearner } }: Props) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const transitionDuration = useReducedMotion() ? 0 : 200;
   const characters = useCharacters(characterIds);
   const name = characters.find(({ id }) => id === line.character_id)?.name ?? "";
   const room = Math.min(width, size.column) - 2 * space.lg;
@@ -26,22 +26,14 @@ export function Spotlight({ characterIds, cue: { line, isLearner } }: Props) {
         {characters.map((character, index) => {
           const isSpeaking = character.id === line.character_id;
           return (
-            <Animated.View
-              key={character.id}
-              style={{
-                opacity: isSpeaking ? 1 : 0.55,
-                transform: [{ scale: isSpeaking ? 1 : 0.65 }],
-                transitionProperty: ["opacity", "transform"],
-                transitionDuration,
-              }}
-            >
+            <Lit key={character.id} isOn={isSpeaking}>
               <Avatar
                 person={character}
                 size={diameter}
                 facingLeft={index >= characters.length / 2}
                 {...(isSpeaking && { ring: "cue", mood: line.mood })}
               />
-            </Animated.View>
+            </Lit>
           );
         })}
       </View>
@@ -49,6 +41,15 @@ export function Spotlight({ characterIds, cue: { line, isLearner } }: Props) {
         {isLearner ? t("dialogue.youAs", { name }) : name}
       </Text>
     </>
+  );
+}
+
+function Lit({ isOn, children }: { isOn: boolean; children: ReactNode }) {
+  const presence = useEased(isOn ? 1 : 0.62);
+  return (
+    <Animated.View style={{ opacity: presence, transform: [{ scale: presence }] }}>
+      {children}
+    </Animated.View>
   );
 }
 

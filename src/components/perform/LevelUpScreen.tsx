@@ -1,13 +1,13 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import Animated, { ZoomIn } from "react-native-reanimated";
+import { Animated, StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/art/Avatar";
 import { castMember } from "@/components/art/person";
 import { Button, Icon, ListCard, Row, Screen, Text, TopBar } from "@/components/ui";
 import { useStoryOrder } from "@/hooks/useCourse";
 import { useCourseNavigation } from "@/hooks/useCourseNavigation";
+import { useEased } from "@/hooks/useEased";
 import { withoutEmphasis } from "@/rules/emphasis";
 import { isLevelAbove } from "@/rules/level";
 import { haptics } from "@/services/haptics";
@@ -21,6 +21,7 @@ const MEDAL = 140;
 export function LevelUpScreen() {
   const { t } = useTranslation();
   const { cue } = useColors();
+  const scale = useEased(1, 0.3);
   const { moveOnTo } = useCourseNavigation();
   const level = useAppSelector(selectLevel);
   const units = useAppSelector(selectUnitSummaries);
@@ -43,7 +44,7 @@ export function LevelUpScreen() {
       >
         <View style={styles.podium}>
           <Avatar person={castMember("elena")} mood="cute" size={68} />
-          <Animated.View entering={ZoomIn} style={[styles.medal, { backgroundColor: cue }]}>
+          <Animated.View style={[styles.medal, { backgroundColor: cue, transform: [{ scale }] }]}>
             <Text variant="hero" color="onCue">
               {level}
             </Text>
