@@ -26,6 +26,11 @@ export const linking: LinkingOptions<Routes> = {
       Cards: "tarjetas",
       Profile: "perfil",
       Paywall: "curso-completo",
+      DeleteAccount: "perfil/eliminar",
+      Downloads: "ajustes/descargas",
+      About: "ajustes/acerca-de",
+      Licences: "ajustes/licencias",
+      Privacy: "privacidad",
     },
   },
 };

@@ -29,6 +29,11 @@ export type Routes = {
   Cards: undefined;
   Profile: undefined;
   Paywall: { unitId?: string } | undefined;
+  DeleteAccount: undefined;
+  Downloads: undefined;
+  About: undefined;
+  Licences: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
