@@ -1,0 +1,67 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { FailureKind } from "@/data/failure";
+import type { Address, Kind, Material, Upload, WorkingCopy } from "@/data/material";
+
+export type UploadStage = "waiting" | "listing" | "sending";
+export type QueuedUpload = Upload & { stage: UploadStage; failure: FailureKind | null };
+
+/** The words of `text` that were not heard in a recording. None, if it only says more. */
+export type Mismatch = { text: string; missed: string[] };
+
+type EditorState = {
+  hasMaterial: boolean;
+  fetchFailure: FailureKind | null;
+  material: { [K in Kind]: Record<string, WorkingCopy<Material[K]>> };
+  saveFailures: (Address & { failure: FailureKind })[];
+  uploads: QueuedUpload[];
+  /** By media key. */
+  mismatches: Record<string, Mismatch | null>;
+};
+
+const initialState: EditorState = {
+  hasMaterial: false,
+  fetchFailure: null,
+  material: { stories: {}, characters: {}, drafts: {} },
+  saveFailures: [],
+  uploads: [],
+  mismatches: {},
+};
+
+type CopyChange = Address & { copy: WorkingCopy<Material[Kind]> | null };
+
+export const editorSlice = createSlice({
+  name: "editor",
+  initialState,
+  reducers: {
+    materialLoaded(state) {
+      state.hasMaterial = true;
+    },
+    fetchEnded(state, { payload }: PayloadAction<FailureKind | null>) {
+      state.fetchFailure = payload;
+    },
+    copyChanged(state, { payload: { kind, id, copy } }: PayloadAction<CopyChange>) {
+      if (copy) Object.assign(state.material[kind], { [id]: copy });
+      else delete state.material[kind][id];
+    },
+    savingEnded(state, { payload }: PayloadAction<EditorState["saveFailures"]>) {
+      state.saveFailures = payload;
+    },
+    uploadQueued(state, { payload }: PayloadAction<Upload>) {
+      state.uploads.push({ ...payload, stage: "waiting", failure: null });
+    },
+    uploadMoved(state, { payload }: PayloadAction<Pick<QueuedUpload, "id" | "stage" | "failure">>) {
+      const upload = state.uploads.find(({ id }) => id === payload.id);
+      if (upload) Object.assign(upload, payload);
+    },
+    uploadEnded(state, { payload }: PayloadAction<string>) {
+      state.uploads = state.uploads.filter(({ id }) => id !== payload);
+    },
+    audioChecked(state, { payload }: PayloadAction<{ key: string; mismatch: Mismatch | null }>) {
+      state.mismatches[payload.key] = payload.mismatch;
+    },
+  },
+});
+
+export const { materialLoaded, fetchEnded, copyChanged, savingEnded } = editorSlice.actions;
+export const { uploadQueued, uploadMoved, uploadEnded, audioChecked } = editorSlice.actions;
