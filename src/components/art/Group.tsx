@@ -7,17 +7,16 @@ import { Portrait } from "./Portrait";
 
 type Props = { people: Person[]; size: number; mood?: Mood };
 
-const OVERLAP = 0.17;
-
 /** People shoulder to shoulder. Of three, the middle one stands in front. */
 export function Group({ people, size, mood }: Props) {
   const middle = (people.length - 1) / 2;
+  const overlap = size * (people.length > 2 ? 0.17 : 0.11);
   return (
     <View style={styles.group}>
       {people.map((person, index) => (
         <View
           key={index}
-          style={[{ marginHorizontal: -size * OVERLAP }, index === middle && styles.front]}
+          style={[{ marginHorizontal: -overlap }, index === middle && styles.front]}
         >
           <Portrait
             person={person}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Group } from "@/components/art/Group";
 import { RadioPlayRow } from "@/components/dialogue/RadioPlayRow";
+import { DownloadRow } from "@/components/downloads/DownloadRow";
 import { ListCard, Text } from "@/components/ui";
 import type { UnitSummary } from "@/data/catalog";
 import { useCharacters } from "@/hooks/useCourse";
@@ -33,6 +34,7 @@ export const ChapterCard = memo(function ChapterCard({ chapter, onBlocked }: Pro
           <UnitRow key={unit.id} unit={unit} number={firstEpisode + index} onBlocked={onBlocked} />
         ))}
         {isFinished && <RadioPlayRow storyId={story.id} />}
+        <DownloadRow unitIds={units.map(({ id }) => id)} />
       </ListCard>
     </Theme>
   );

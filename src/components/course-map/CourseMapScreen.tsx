@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
+import { WaitingNotice } from "@/components/downloads/WaitingNotice";
 import { Screen } from "@/components/ui";
 import type { UnitSummary } from "@/data/catalog";
 import { chaptersOf, type Chapter } from "@/rules/chapters";
@@ -30,7 +31,7 @@ export function CourseMapScreen() {
         initialNumToRender={2}
         maxToRenderPerBatch={2}
         windowSize={7}
-        ListHeaderComponent={chapters.length > 0 ? <ContinueCard /> : null}
+        ListHeaderComponent={chapters.length > 0 ? MapHeader : null}
         ListEmptyComponent={<EmptyMap />}
         contentContainerStyle={styles.list}
       />
@@ -39,6 +40,16 @@ export function CourseMapScreen() {
   );
 }
 
+function MapHeader() {
+  return (
+    <View style={styles.header}>
+      <WaitingNotice />
+      <ContinueCard />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  header: { gap: space.md },
   list: { flexGrow: 1, padding: space.lg, paddingTop: space.xs, gap: space.md },
 });

@@ -17,7 +17,7 @@ export function PlacementScreen() {
     <Screen
       hero={
         <Hero height={280}>
-          <Group people={COACHES.map(castMember)} size={220} />
+          <Group people={COACHES.map(castMember)} size={200} />
         </Hero>
       }
     >

@@ -19,11 +19,15 @@ export function Touchable({ role = "button", style, ...rest }: Props) {
   return (
     <Pressable
       role={role}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.base, style, pressed && styles.pressed]}
       {...(role !== "button" && ANSWERS_SPACE)}
       {...rest}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.7 } });
+const styles = StyleSheet.create({
+  // Keeps the keyboard's focus ring from being clipped by a card.
+  base: { outlineOffset: -2 },
+  pressed: { opacity: 0.7 },
+});

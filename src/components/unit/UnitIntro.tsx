@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/art/Avatar";
 import { PlaybackNotice } from "@/components/audio/PlaybackNotice";
 import { VoiceButton } from "@/components/cast/VoiceButton";
+import { NotDownloadedNotice } from "@/components/downloads/NotDownloadedNotice";
 import { Button, Card, Screen, Text } from "@/components/ui";
 import type { Character } from "@/data/catalog";
 import type { Unit } from "@/data/unit";
@@ -42,6 +43,7 @@ export function UnitIntro({ unit }: { unit: Unit }) {
         </>
       }
     >
+      <NotDownloadedNotice unitId={unit.id} />
       <UnitTitle unit={unit} />
       <Recap unit={unit} />
       <Text variant="eyebrow" color="muted" role="heading">

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import formatDuration from "format-duration";
 import { useTranslation } from "react-i18next";
 
+import { NotDownloadedNotice } from "@/components/downloads/NotDownloadedNotice";
 import { IconBadge, ListCard, Row, Screen, Text } from "@/components/ui";
 import type { Unit } from "@/data/unit";
 
@@ -18,6 +19,7 @@ export function UnitOverview({ unit }: { unit: Unit }) {
   const navigation = useNavigation();
   return (
     <Screen header={<UnitBar unit={unit} />} footer={<UnitActions unit={unit} />}>
+      <NotDownloadedNotice unitId={unit.id} />
       <Speakers unit={unit} />
       <UnitTitle unit={unit} />
       <ListCard>
