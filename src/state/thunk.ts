@@ -1,7 +1,7 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
 import type PQueue from "p-queue";
 
-import { Failure } from "@/data/failure";
+import { Failure, failureKindOf } from "@/data/failure";
 import type { Services } from "@/services/services";
 import type { sharedByKey } from "@/services/sharedByKey";
 
@@ -53,3 +53,11 @@ export const accountThunk =
       dispatch: (action: UnknownAction | AppThunk<unknown>) => whileOpen(() => dispatch(action)),
     });
   };
+
+/** An account thunk that screens start and forget: if its account closes, it just ends. */
+export const accountTask =
+  (work: (context: AccountContext) => Promise<void>): AppThunk =>
+  (dispatch) =>
+    dispatch(accountThunk(work)).catch((error) => {
+      if (failureKindOf(error) !== "signed_out") throw error;
+    });

@@ -1,13 +1,13 @@
 import { review, type Rating } from "@/rules/cardSchedule";
 import { practiceChange } from "@/state/learner/changes";
 import { commit } from "@/state/sync/outbox";
-import { accountThunk } from "@/state/thunk";
+import { accountTask } from "@/state/thunk";
 
 import { selectDueCards } from "./selectors";
 
 /** A second tap finds the card no longer due, and does nothing. */
 export const rateCard = (id: string, rating: Rating) =>
-  accountThunk(async ({ dispatch, getState, uid }) => {
+  accountTask(async ({ dispatch, getState, uid }) => {
     const card = selectDueCards(getState()).find((due) => due.id === id);
     if (!card) return;
     const names = { id, user_id: uid, word_id: card.word.id };

@@ -14,7 +14,9 @@ import { selectIsEntitled } from "@/state/session/selectors";
 
 const NO_UNITS: UnitSummary[] = [];
 
-function statusAfter(failure: FailureKind | null | undefined) {
+type LoadStatus = "ready" | "loading" | "offline" | "failed";
+
+function statusAfter(failure: FailureKind | null | undefined): LoadStatus {
   if (!failure) return "loading";
   return failure === "offline" ? "offline" : "failed";
 }
@@ -22,7 +24,7 @@ function statusAfter(failure: FailureKind | null | undefined) {
 export const selectCatalog = (state: RootState) => state.course.catalog;
 
 /** `syncNow` tries again. */
-export const selectCatalogStatus = ({ course }: RootState) =>
+export const selectCatalogStatus = ({ course }: RootState): LoadStatus =>
   course.catalog ? "ready" : statusAfter(course.catalogFailure);
 
 export const selectUnitSummaries = (state: RootState) => selectCatalog(state)?.units ?? NO_UNITS;
@@ -57,10 +59,10 @@ export const selectProgressByUnit = createSelector(
 export const selectUnitProgress = (state: RootState, unitId: string) =>
   selectProgressByUnit(state)[unitId];
 
-export type UnitStatus = ReturnType<typeof selectUnitStatus>;
-
 /** `gone` is a unit that is not, or no longer, published. */
-export function selectUnitStatus(state: RootState, unitId: string) {
+export type UnitStatus = LoadStatus | "paywall" | "locked" | "gone";
+
+export function selectUnitStatus(state: RootState, unitId: string): UnitStatus {
   const { catalog, catalogFailure, units, unitFailures } = state.course;
   if (!catalog) return statusAfter(catalogFailure);
   const access = selectUnitAccess(state, unitId);

@@ -5,7 +5,7 @@ import { unitSchema, type Unit } from "@/data/unit";
 import { isSameData } from "@/rules/merge";
 import { saveOrWarn } from "@/state/device/thunks";
 import { settleUnit } from "@/state/learner/thunks";
-import { accountThunk } from "@/state/thunk";
+import { accountTask, accountThunk } from "@/state/thunk";
 import { courseFiles } from "@/storage/deviceStorage";
 
 import { selectUnitToContinue } from "./resume";
@@ -78,7 +78,7 @@ export const loadCurrentUnit = (id: string) =>
 
 /** Loads a unit for its screens, which read the outcome from `selectUnitStatus`. */
 export const openUnit = (id: string) =>
-  accountThunk(async ({ dispatch, wake }) => {
+  accountTask(async ({ dispatch, wake }) => {
     dispatch(unitRequested(id));
     try {
       await dispatch(loadCurrentUnit(id));

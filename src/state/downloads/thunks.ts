@@ -2,7 +2,7 @@ import type { MediaKey } from "@/data/basics";
 import type { Download } from "@/data/local";
 import { selectUnitAccess } from "@/state/course/selectors";
 import { saveOrWarn } from "@/state/device/thunks";
-import { accountThunk, type AppThunk } from "@/state/thunk";
+import { accountTask, accountThunk, type AppThunk } from "@/state/thunk";
 import { courseFiles, deviceTables } from "@/storage/deviceStorage";
 
 import { selectIsDownloaded } from "./selectors";
@@ -17,7 +17,7 @@ export const saveDownloads =
 
 /** Starts, or retries, one unit or a whole story. Units behind the paywall are left out. */
 export const downloadUnits = (unitIds: string[]) =>
-  accountThunk(async ({ dispatch, getState, workers }) => {
+  accountTask(async ({ dispatch, getState, workers }) => {
     const ids = unitIds.filter(
       (id) =>
         selectUnitAccess(getState(), id)?.kind !== "paywall" && !selectIsDownloaded(getState(), id),

@@ -9,7 +9,7 @@ import { union } from "@/rules/union";
 import { selectUnitSummaries } from "@/state/course/selectors";
 import { saveOrWarn } from "@/state/device/thunks";
 import { commit } from "@/state/sync/outbox";
-import { accountThunk, type AppThunk } from "@/state/thunk";
+import { accountTask, type AppThunk } from "@/state/thunk";
 
 import { practiceChange, progressChange, userChange } from "./changes";
 import { placeReached } from "./slice";
@@ -56,7 +56,7 @@ export const settleUnit =
     );
 
 export const savePlace = (unitId: string, place: Place) =>
-  accountThunk(async ({ dispatch, local }) => {
+  accountTask(async ({ dispatch, local }) => {
     dispatch(placeReached({ unitId, place }));
     await dispatch(saveOrWarn(local.tables.set("places", { [unitId]: place })));
   });

@@ -1,13 +1,13 @@
 import type { Samples } from "@/audio/samples";
 import { encodeWav } from "@/audio/wav";
-import { accountThunk } from "@/state/thunk";
+import { accountTask, accountThunk } from "@/state/thunk";
 
 import { selectRecital } from "./selectors";
 import { recitalChanged, recitalEnded } from "./slice";
 
 /** Forgets a unit's Perform in progress, with its turns. */
 export const discardRecital = (unitId: string) =>
-  accountThunk(async ({ dispatch, local }) => {
+  accountTask(async ({ dispatch, local }) => {
     dispatch(recitalEnded(unitId));
     await local.tables.remove("recitals", unitId);
     await local.files.remove(local.recitalFolder(unitId));

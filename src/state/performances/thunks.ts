@@ -10,7 +10,7 @@ import { selectUnitSummaries } from "@/state/course/selectors";
 import { userChange } from "@/state/learner/changes";
 import type { RootState } from "@/state/reducer";
 import { commit } from "@/state/sync/outbox";
-import { accountThunk } from "@/state/thunk";
+import { accountTask, accountThunk } from "@/state/thunk";
 
 import { discardRecital } from "./recital";
 import { selectRecital } from "./selectors";
@@ -67,7 +67,7 @@ export const loadPerformanceFile = ({ id, audio_url }: Performance) =>
   });
 
 export const deletePerformance = (id: string) =>
-  accountThunk(async ({ dispatch, getState, wake }) => {
+  accountTask(async ({ dispatch, getState, wake }) => {
     const performance = getState().learner.performances[id];
     if (!performance) return;
     await dispatch(commit([{ kind: "performances", id, data: { ...performance, deleted: true } }]));

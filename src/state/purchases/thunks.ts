@@ -29,7 +29,8 @@ const verify = (id: string, receipt: Receipt) =>
     await dispatch(pullEntitlement());
     await local.tables.remove("receipts", id);
     dispatch(receiptSettled(id));
-    wake("ahead");
+    // Also corrects a read that began before the purchase and answers after it.
+    wake("refresh");
     return verdict;
   });
 

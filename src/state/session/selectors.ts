@@ -2,7 +2,9 @@ import { isEntitled } from "@/rules/entitlement";
 import type { RootState } from "@/state/reducer";
 
 /** `loading` is an account that this device has yet to fetch for the first time. */
-export function selectSessionStatus({ session, learner }: RootState) {
+type SessionStatus = "starting" | "signed_out" | "loading" | "ready";
+
+export function selectSessionStatus({ session, learner }: RootState): SessionStatus {
   if (!session.hasStarted) return "starting";
   if (!session.identity) return "signed_out";
   return learner.users[session.identity.uid] ? "ready" : "loading";

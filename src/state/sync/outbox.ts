@@ -3,7 +3,7 @@ import { recordKey, type LearnerRecord } from "@/data/records";
 import { saveOrWarn } from "@/state/device/thunks";
 import { recordsChanged } from "@/state/events";
 import { recordsArrived } from "@/state/learner/slice";
-import { accountThunk, type AppThunk } from "@/state/thunk";
+import { accountTask, accountThunk, type AppThunk } from "@/state/thunk";
 
 import { changeRefused, changesConfirmed, outboxSaveEnded } from "./slice";
 
@@ -18,7 +18,7 @@ const isMidLine = (record: LearnerRecord) => record.kind === "progress" && !reco
 
 /** The one way to change a learner's records: show them, save them, then have them sent. */
 export const commit = (records: LearnerRecord[]) =>
-  accountThunk(async ({ dispatch, getState, local, wake }) => {
+  accountTask(async ({ dispatch, getState, local, wake }) => {
     if (records.length === 0) return;
     dispatch(recordsChanged(records));
     const { outbox, hasUnsaved } = getState().sync;

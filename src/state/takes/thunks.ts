@@ -12,7 +12,7 @@ import { selectIsOnline } from "@/state/device/slice";
 import { practiceChange } from "@/state/learner/changes";
 import { selectIsPreview } from "@/state/session/selectors";
 import { commit } from "@/state/sync/outbox";
-import { accountThunk } from "@/state/thunk";
+import { accountTask, accountThunk } from "@/state/thunk";
 
 import { discardUnusedTakes, recordAttempt, requestScore, settleTake, type Take } from "./scoring";
 import { lateScoreSeen, takeLeftPending, takeRecorded, takeSent } from "./slice";
@@ -98,14 +98,14 @@ export const submitTake = (recording: Recording) =>
 
 /** Has the scorer load its model while the learner is still reading the lesson. */
 export const warmScorer = () =>
-  accountThunk(async ({ getState, remote }) => {
+  accountTask(async ({ getState, remote }) => {
     if (!selectIsOnline(getState())) return;
     // If this fails, the first take is merely slower.
     await remote.call("scoreTake", { warm: true }, z.unknown()).catch(() => null);
   });
 
 export const dismissLateScore = (lineId: string) =>
-  accountThunk(async ({ dispatch, local }) => {
+  accountTask(async ({ dispatch, local }) => {
     dispatch(lateScoreSeen(lineId));
     await local.tables.remove("lateScores", lineId);
   });
