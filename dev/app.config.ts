@@ -1,4 +1,7 @@
 // Expo compiles this file but not the TypeScript that it imports.
 import "tsx/cjs";
 
-export { default } from "../app.config";
+import config from "../app.config";
+
+// The config's paths start from the root, and Expo reads them from this folder.
+export default JSON.parse(JSON.stringify(config).replaceAll('"./', '"../'));

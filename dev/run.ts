@@ -19,8 +19,14 @@ function servesNetwork(args: string[]): boolean {
   return args.length > 0;
 }
 
-async function untilAnswering(url: string) {
-  while (!(await fetch(url).catch(() => null))) await sleep(250);
+/** Expo bundles on the first request, which would leave the first visitor with a blank page. */
+async function bundleWebApp(url: string) {
+  while (!(await fetch(`${url}/status`).catch(() => null))) await sleep(250);
+  console.log("Bundling the app, which is slow only the first time…");
+  const page = await (await fetch(url, { headers: { Accept: "text/html" } })).text();
+  for (const [, script] of page.matchAll(/<script src="(\/[^"]+)"/g)) {
+    await (await fetch(url + script)).arrayBuffer();
+  }
 }
 
 const phoneUrls = (port: number) =>
@@ -55,8 +61,9 @@ runCommand(async () => {
     // Without the keyboard, Expo leaves Ctrl-C and the screen to this command.
     { cwd: fromRoot("dev"), stdio: ["ignore", "inherit", "inherit"] },
   );
-  void untilAnswering(`${localUrl(ports.app)}/status`).then(() =>
-    printWelcome(ports.app, isOnNetwork),
-  );
+  void bundleWebApp(localUrl(ports.app))
+    // A request that times out leaves Expo bundling all the same.
+    .catch(() => {})
+    .then(() => printWelcome(ports.app, isOnNetwork));
   return expoExitCode;
 });
