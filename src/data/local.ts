@@ -65,5 +65,7 @@ export const downloadSchema = z.object({
   revision: z.int().nullable(),
   /** Whether every file came inside the app, so that there is nothing to remove. */
   included: z.boolean(),
+  /** The learner let this one download, until it ends, use mobile data. */
+  anyNetwork: z.boolean().optional(),
 });
 export type Download = z.infer<typeof downloadSchema>;

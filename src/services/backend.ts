@@ -31,6 +31,13 @@ export type ChangePage = { records: LearnerRecord[]; cursor: Cursor | undefined 
 export interface Remote {
   /** A document, or null if there is none. */
   read<T>(path: string, schema: z.ZodType<T>): Promise<T | null>;
+  list<T>(collection: string, schema: z.ZodType<T>): Promise<T[]>;
+  /** Reads a document and writes what `change` makes of it, as one step. Null stands for none. */
+  revise<T extends object>(
+    path: string,
+    schema: z.ZodType<T>,
+    change: (stored: T | null) => T | null,
+  ): Promise<T | null>;
   /** Merges the records into the server's, all or none, and gives what it then holds. */
   push(records: LearnerRecord[]): Promise<LearnerRecord[]>;
   /** What was written after `since`. The page has a cursor only if it has news. */

@@ -3,6 +3,7 @@ import { combineSlices, type Reducer } from "@reduxjs/toolkit";
 import { courseSlice } from "./course/slice";
 import { deviceSlice } from "./device/slice";
 import { downloadsSlice } from "./downloads/slice";
+import { editorSlice } from "./editor/slice";
 import { accountClosed } from "./events";
 import { learnerSlice } from "./learner/slice";
 import { performancesSlice } from "./performances/slice";
@@ -15,6 +16,7 @@ const slices = combineSlices(
   courseSlice,
   deviceSlice,
   downloadsSlice,
+  editorSlice,
   learnerSlice,
   performancesSlice,
   receiptsSlice,

@@ -7,7 +7,13 @@ import {
   selectDownloadFailure,
   selectDownloadStatus,
 } from "@/state/downloads/selectors";
-import { downloadUnits, freeSpace, measureSpace, removeDownloads } from "@/state/downloads/thunks";
+import {
+  downloadOnMobileData,
+  downloadUnits,
+  freeSpace,
+  measureSpace,
+  removeDownloads,
+} from "@/state/downloads/thunks";
 
 import { CLIP_BYTES, smallUnit, UNITS } from "./support/course";
 import { newLearner, perform } from "./support/learner";
@@ -67,6 +73,18 @@ test("leaving Wi-Fi pauses a download until mobile data is allowed", async () =>
   await phone.do(setPreferences({ wifiOnly: false }));
   await phone.settle();
   assert.equal(statusOn(phone), "done");
+});
+
+test("leave to use mobile data covers that one download", async () => {
+  const { world, phone } = await newLearner();
+  phone.connect("cellular");
+  await phone.do(downloadOnMobileData([unit.id]));
+  await phone.settle();
+  assert.equal(statusOn(phone), "done");
+
+  world.units[0] = smallUnit(1, { revision: 2 });
+  await phone.sync();
+  assert.equal(statusOn(phone), "waiting_for_wifi");
 });
 
 test("cancelling removes a unit's files, but not those that another download needs", async () => {

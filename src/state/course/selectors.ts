@@ -10,7 +10,7 @@ import {
   selectProgressByLine,
 } from "@/state/learner/selectors";
 import type { RootState } from "@/state/reducer";
-import { selectIsEntitled } from "@/state/session/selectors";
+import { selectIsEntitled, selectIsPreview } from "@/state/session/selectors";
 
 const NO_UNITS: UnitSummary[] = [];
 
@@ -46,12 +46,14 @@ export const selectUnitAccess = (state: RootState, unitId: string): UnitAccess |
 const stableProgress = weakMapMemoize(unitProgress);
 
 export const selectProgressByUnit = createSelector(
-  [selectUnitSummaries, selectProgressByLine, selectCompletedUnitIds],
-  (units, progress, completed): Record<string, UnitProgress> =>
+  [selectUnitSummaries, selectProgressByLine, selectCompletedUnitIds, selectIsPreview],
+  (units, progress, completed, isPreview): Record<string, UnitProgress> =>
     Object.fromEntries(
       units.map(({ id, line_ids }) => {
         const mastered = line_ids.filter((lineId) => progress[lineId]?.mastered);
-        return [id, stableProgress(line_ids.length, mastered.length, completed.includes(id))];
+        const counts = stableProgress(line_ids.length, mastered.length, completed.includes(id));
+        // An editor may try Perform without learning the lines first.
+        return [id, isPreview ? { ...counts, canPerform: true } : counts];
       }),
     ),
 );

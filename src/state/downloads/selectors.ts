@@ -21,7 +21,8 @@ export function selectDownloadStatus(state: RootState, unitId: string): Download
   if ((download.revision ?? 0) >= unit.revision) return download.included ? "included" : "done";
   if (download.included || selectUnitAccess(state, unitId)?.kind === "paywall") return "none";
   if (connection === "none") return "waiting_for_network";
-  if (connection === "cellular" && preferences.wifiOnly) return "waiting_for_wifi";
+  const needsWifi = preferences.wifiOnly && !download.anyNetwork;
+  if (connection === "cellular" && needsWifi) return "waiting_for_wifi";
   if (failures[unitId]) return "failed";
   return unitId in bytesDone ? "downloading" : "queued";
 }

@@ -15,17 +15,22 @@ export const saveDownloads =
     await dispatch(saveOrWarn(deviceTables(storage).set("downloads", downloads)));
   };
 
-/** Starts, or retries, one unit or a whole story. Units behind the paywall are left out. */
-export const downloadUnits = (unitIds: string[]) =>
+const requestDownloads = (unitIds: string[], anyNetwork: boolean) =>
   accountTask(async ({ dispatch, getState, workers }) => {
     const ids = unitIds.filter(
       (id) =>
         selectUnitAccess(getState(), id)?.kind !== "paywall" && !selectIsDownloaded(getState(), id),
     );
-    const request = { revision: null, included: false };
+    const request = { revision: null, included: false, anyNetwork };
     await dispatch(saveDownloads(Object.fromEntries(ids.map((id) => [id, request]))));
     workers.get("downloads")?.restart();
   });
+
+/** Starts, or retries, one unit or a whole story. Units behind the paywall are left out. */
+export const downloadUnits = (unitIds: string[]) => requestDownloads(unitIds, false);
+
+/** Goes ahead without Wi-Fi this once, and leaves the setting as it is. */
+export const downloadOnMobileData = (unitIds: string[]) => requestDownloads(unitIds, true);
 
 /** Removes those of the files that no other download needs, as units share their words' clips. */
 export const releaseMedia =

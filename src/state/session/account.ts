@@ -6,8 +6,10 @@ import { sharedByKey } from "@/services/sharedByKey";
 import type { Worker } from "@/services/worker";
 import { openAccountStorage } from "@/storage/accountStorage";
 
-export type JobName =
+type LearnerJob =
   "refresh" | "outbox" | "echo" | "scores" | "receipts" | "ahead" | "downloads" | "uploads";
+type EditorJob = "material" | "edits" | "editorUploads";
+export type JobName = LearnerJob | EditorJob;
 
 export type Account = ReturnType<typeof createAccount>;
 
