@@ -4,23 +4,32 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CastScreen } from "@/components/cast/CastScreen";
 import { CourseMapScreen } from "@/components/course-map/CourseMapScreen";
+import { EDITOR_STORY_ORDER, EditorTab } from "@/components/editor/EditorTab";
+import { SettingsScreen } from "@/components/settings/SettingsScreen";
 import { Icon, type IconName } from "@/components/ui";
-import { fonts, size, useColors } from "@/theme";
+import { useAppSelector } from "@/state/hooks";
+import { selectIsEditor } from "@/state/session/selectors";
+import { fonts, size, Theme, useColors, useLook } from "@/theme";
+import { colorsFor } from "@/theme/colors";
 
 import type { TabRoutes } from "./routes";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const tab = (title: string, icon: IconName) => ({
+const tab = (title: string, icon: IconName, storyOrder?: number) => ({
   title,
   tabBarIcon: ({ focused }: { focused: boolean }) => (
-    <Icon name={icon} size={20} color={focused ? "meter" : "muted"} />
+    <Theme storyOrder={storyOrder}>
+      <Icon name={icon} size={20} color={focused ? "meter" : "muted"} />
+    </Theme>
   ),
 });
 
 export function Tabs() {
   const { t } = useTranslation();
   const colors = useColors();
+  const editorColors = colorsFor({ ...useLook(), storyOrder: EDITOR_STORY_ORDER });
+  const isEditor = useAppSelector(selectIsEditor);
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -51,6 +60,21 @@ export function Tabs() {
         getComponent={() => CastScreen}
         options={tab(t("common.tabs.cast"), "user-group")}
       />
+      <Tab.Screen
+        name="Settings"
+        getComponent={() => SettingsScreen}
+        options={tab(t("common.tabs.settings"), "gear")}
+      />
+      {isEditor && (
+        <Tab.Screen
+          name="Editor"
+          getComponent={() => EditorTab}
+          options={{
+            ...tab(t("common.tabs.editor"), "pen", EDITOR_STORY_ORDER),
+            tabBarActiveTintColor: editorColors.meter,
+          }}
+        />
+      )}
     </Tab.Navigator>
   );
 }

@@ -1,5 +1,7 @@
 import type { LinkingOptions } from "@react-navigation/native";
 
+import { editorLinking } from "@/components/editor/routes";
+
 import type { Routes } from "./routes";
 
 /** Each screen has an address, so the browser's back button and a reload do what people expect. */
@@ -14,7 +16,9 @@ export const linking: LinkingOptions<Routes> = {
       ResetPassword: "recuperar",
       Arriving: "cargando",
       Placement: "empezar",
-      Tabs: { screens: { Course: "", Cast: "personajes", Settings: "ajustes", Editor: "editor" } },
+      Tabs: {
+        screens: { Course: "", Cast: "personajes", Settings: "ajustes", Editor: editorLinking },
+      },
       Unit: "episodio/:unitId",
       Dialogue: "episodio/:unitId/dialogo",
       Lesson: "episodio/:unitId/linea/:lineId",
@@ -26,6 +30,7 @@ export const linking: LinkingOptions<Routes> = {
       Cards: "tarjetas",
       Profile: "perfil",
       Paywall: "curso-completo",
+      Performances: "perfil/actuaciones",
       DeleteAccount: "perfil/eliminar",
       Downloads: "ajustes/descargas",
       About: "ajustes/acerca-de",

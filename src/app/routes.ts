@@ -1,11 +1,13 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { EditorRoutes } from "@/components/editor/routes";
+
 export type TabRoutes = {
   Course: undefined;
   Cast: undefined;
   Settings: undefined;
-  Editor: undefined;
+  Editor: NavigatorScreenParams<EditorRoutes> | undefined;
 };
 
 export type Routes = {
@@ -29,12 +31,18 @@ export type Routes = {
   Cards: undefined;
   Profile: undefined;
   Paywall: { unitId?: string } | undefined;
+  Performances: undefined;
   DeleteAccount: undefined;
   Downloads: undefined;
   About: undefined;
   Licences: undefined;
   Privacy: undefined;
 };
+
+/** The screens that open with no parameters. */
+export type PlainRoute = {
+  [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never;
+}[keyof Routes];
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

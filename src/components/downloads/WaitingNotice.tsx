@@ -2,12 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Chip, Notice } from "@/components/ui";
+import { useHasLasted } from "@/hooks/useHasLasted";
 import { selectIsOnline, selectIsStorageFull } from "@/state/device/slice";
 import { useAppDispatch, useAppSelector, useServices } from "@/state/hooks";
 import { selectWaiting } from "@/state/sync/selectors";
 import { syncNow } from "@/state/sync/thunks";
-
-import { useHasLasted } from "./useHasLasted";
 
 /** Online, work is sent in a moment. Only what takes longer than this is worth a word. */
 const PATIENCE_MS = 15_000;

@@ -4,13 +4,12 @@ import { shallowEqual, useStore } from "react-redux";
 
 import type { IconName } from "@/components/ui";
 import { setPreferences } from "@/state/device/thunks";
+import { selectCombinedDownload } from "@/state/downloads/combined";
 import { selectIsDownloaded } from "@/state/downloads/selectors";
 import { downloadUnits, removeDownloads } from "@/state/downloads/thunks";
 import { useAppDispatch, useAppSelector, useServices } from "@/state/hooks";
 import type { RootState } from "@/state/reducer";
 import { selectIsPreview } from "@/state/session/selectors";
-
-import { selectCombinedDownload } from "./combinedDownload";
 
 type Action = { label: string; onPress: () => void };
 

@@ -6,6 +6,11 @@ export const downloads = {
   cancel: ["Cancelar descarga", "Cancel download"],
   remove: ["Quitar descarga", "Remove download"],
   removeNamed: ["Quitar la descarga de «{{title}}»", "Remove the download of “{{title}}”"],
+  wifiOnly: ["Descargar solo con Wi-Fi", "Download only on Wi-Fi"],
+  wifiOnlyDetail: [
+    "Escuchar un episodio sin descargarlo sí usa tus datos.",
+    "Playing an episode that isn't downloaded still uses your data.",
+  ],
   useMobileData: ["Usar datos móviles", "Use mobile data"],
   offer: ["{{size}} · Para practicar sin conexión", "{{size}} · To practice offline"],
   soFar: ["{{held}} de {{total}}", "{{held}} of {{total}}"],
@@ -20,6 +25,7 @@ export const downloads = {
     waiting_for_wifi: ["Esperando Wi-Fi", "Waiting for Wi-Fi"],
     failed: ["No se pudo descargar", "The download failed"],
     done: ["Disponible sin conexión", "Available offline"],
+    included: ["Viene con la app", "Comes with the app"],
   },
   missing: {
     title: ["Este episodio no está descargado", "This episode isn't downloaded"],
@@ -60,8 +66,7 @@ export const downloads = {
     downloads: ["Descargas", "Downloads"],
     recordings: ["Tus grabaciones", "Your recordings"],
     episodes: ["En este dispositivo", "On this device"],
-    included: ["Viene con la app", "Comes with the app"],
-    none: [
+    hint: [
       "Descarga una historia desde el curso para practicar sin conexión.",
       "Download a story from the course to practice offline.",
     ],

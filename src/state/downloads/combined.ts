@@ -1,11 +1,12 @@
 import { selectUnitAccess, selectUnitSummary } from "@/state/course/selectors";
+import type { RootState } from "@/state/reducer";
+
 import {
   selectDownloadedBytes,
   selectDownloadFailure,
   selectDownloadStatus,
   type DownloadStatus,
-} from "@/state/downloads/selectors";
-import type { RootState } from "@/state/reducer";
+} from "./selectors";
 
 /** Several units show the first of these that any of them has. */
 const BY_PRECEDENCE = [

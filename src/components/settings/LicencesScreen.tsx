@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+
+import {
+  Button,
+  FailureNotice,
+  Icon,
+  ListCard,
+  Loading,
+  Row,
+  Screen,
+  TopBar,
+} from "@/components/ui";
+import { useLoaded } from "@/components/line-lesson/useLoaded";
+
+import { LibraryGroup } from "./LibraryGroup";
+import { SectionTitle } from "./SectionTitle";
+
+const loadNotices = () => import("./notices");
+
+export function LicencesScreen() {
+  const { t } = useTranslation();
+  const { value: notices, failure, retry } = useLoaded(loadNotices);
+  const placeholder = failure ? <FailureNotice failure="offline" /> : <Loading />;
+  return (
+    <Screen
+      header={<TopBar exit="back" title={t("settings.licences.title")} />}
+      footer={failure && <Button label={t("common.retry")} onPress={retry} />}
+    >
+      {notices ? <Notices works={notices.works} libraries={notices.libraries} /> : placeholder}
+    </Screen>
+  );
+}
+
+function Notices({ works, libraries }: typeof import("./notices")) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionTitle>{t("settings.licences.works")}</SectionTitle>
+      <ListCard>
+        {works.map(({ use, name, credit, url }) => (
+          <Row
+            key={name}
+            english
+            title={name}
+            titleVariant="strong"
+            detail={`${t(`settings.licences.use.${use}`)}\n${credit}`}
+            trailing={<Icon name="arrow-up-right-from-square" size={14} color="muted" />}
+            onPress={() => Linking.openURL(url)}
+          />
+        ))}
+      </ListCard>
+      <SectionTitle>{t("settings.licences.libraries")}</SectionTitle>
+      <ListCard>
+        {libraries.map((group) => (
+          <LibraryGroup key={group.licence} {...group} />
+        ))}
+      </ListCard>
+    </>
+  );
+}

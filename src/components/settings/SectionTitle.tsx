@@ -1,0 +1,16 @@
+import { StyleSheet } from "react-native";
+
+import { Text } from "@/components/ui";
+import { space } from "@/theme";
+
+export function SectionTitle({ children }: { children: string }) {
+  return (
+    <Text variant="eyebrow" color="accent" role="heading" style={styles.title}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginTop: space.sm, marginBottom: -space.xs, marginHorizontal: space.xs },
+});
