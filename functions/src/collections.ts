@@ -1,10 +1,8 @@
 import { getFirestore } from "firebase-admin/firestore";
 
-/** What editors own. */
-export const MATERIAL = ["stories", "characters", "drafts"] as const;
-export type MaterialKind = (typeof MATERIAL)[number];
+import type { Kind } from "@/data/material";
 
-type ReadByTheApp = MaterialKind | "users" | "entitlements" | "catalog" | "units";
+type ReadByTheApp = Kind | "users" | "entitlements" | "catalog" | "units";
 type ServerOnly = "extracts" | "shipped" | "purchases" | "deletions" | "usage";
 
 export const collection = (name: ReadByTheApp | ServerOnly) => getFirestore().collection(name);

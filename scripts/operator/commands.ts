@@ -1,10 +1,11 @@
 import path from "node:path";
 
 import type { Role } from "@/data/editing";
+import { KINDS } from "@/data/material";
 import type { MediaStore } from "@/services/mediaStore";
 
 import { accountWithEmail, assignRole } from "../../functions/src/accounts/roles";
-import { collection, MATERIAL } from "../../functions/src/collections";
+import { collection } from "../../functions/src/collections";
 import { moveMaterial } from "../../functions/src/course/ownership";
 import { publishCourse } from "./publishCourse";
 
@@ -36,7 +37,7 @@ async function publishShippedCourse(email: string, mediaStore?: MediaStore) {
 
 async function handOver(source: string, email: string) {
   const editorId = await editorIdOf(email);
-  const kind = MATERIAL.find((name) => source.startsWith(`${name}/`));
+  const kind = KINDS.find((name) => source.startsWith(`${name}/`));
   if (kind) {
     const record = await collection(kind)
       .doc(source.slice(kind.length + 1))

@@ -20,8 +20,8 @@ import {
 import { copyToLearners } from "../../functions/src/course/publishing";
 import { compareWithStored, writeShipped } from "./shippedMaterial";
 
-/** Keeps a transaction well under Firestore's 10 MiB. */
-const DRAFTS_AT_ONCE = 20;
+/** Keeps a transaction well under Firestore's 10 MiB, and the emulator's 4. */
+const DRAFTS_AT_ONCE = 8;
 const UPLOADS_AT_ONCE = 8;
 
 const courseSchema = z.object({

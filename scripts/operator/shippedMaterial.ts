@@ -3,8 +3,9 @@ import { createHash } from "node:crypto";
 import type { DocumentData, Transaction } from "firebase-admin/firestore";
 
 import { FORMAT_VERSION } from "@/data/basics";
+import type { Kind } from "@/data/material";
 
-import { collection, type MaterialKind } from "../../functions/src/collections";
+import { collection } from "../../functions/src/collections";
 
 // shipped/{kind}-{id} holds the digest of what was last brought in from the course's files.
 // A stored record with that digest is one that nobody has edited since.
@@ -19,8 +20,7 @@ const withSortedKeys = (_key: string, value: unknown) =>
 const digestOf = ({ v, owner_id, revision, ...content }: DocumentData) =>
   createHash("sha256").update(JSON.stringify(content, withSortedKeys)).digest("hex");
 
-const stampOf = (kind: MaterialKind, { id }: Material) =>
-  collection("shipped").doc(`${kind}-${id}`);
+const stampOf = (kind: Kind, { id }: Material) => collection("shipped").doc(`${kind}-${id}`);
 
 /**
  * Of the records that changed in the files, gives those to write, each with its stored version,
@@ -28,7 +28,7 @@ const stampOf = (kind: MaterialKind, { id }: Material) =>
  */
 export async function compareWithStored<T extends Material>(
   transaction: Transaction,
-  kind: MaterialKind,
+  kind: Kind,
   records: T[],
 ) {
   const toWrite: { record: T; stored: DocumentData | undefined }[] = [];
@@ -45,7 +45,7 @@ export async function compareWithStored<T extends Material>(
 }
 
 /** Gives the paths that it wrote. */
-export const writeShipped = (transaction: Transaction, kind: MaterialKind, records: Material[]) =>
+export const writeShipped = (transaction: Transaction, kind: Kind, records: Material[]) =>
   records.map((record) => {
     transaction.set(collection(kind).doc(record.id), { ...record, v: FORMAT_VERSION });
     transaction.set(stampOf(kind, record), { v: FORMAT_VERSION, digest: digestOf(record) });

@@ -2,8 +2,8 @@ import { FORMAT_VERSION, LEVELS } from "@/data/basics";
 import { catalogSchema, type Catalog, type DictionaryEntry } from "@/data/catalog";
 import type { Unit } from "@/data/unit";
 
+import { cardIdOf } from "./cards";
 import { charactersNamedBy } from "./publishingUnit";
-import { wordKey } from "./writtenWords";
 
 type Ordered = { id: string; order: number };
 
@@ -38,7 +38,7 @@ export function catalogOf(parts: Omit<Catalog, "v">): Catalog {
 export function firstUses(entries: DictionaryEntry[]): DictionaryEntry[] {
   const firsts = new Map<string, DictionaryEntry>();
   for (const entry of entries) {
-    const key = wordKey(`${entry.text}\n${entry.gloss_es.trim()}`);
+    const key = cardIdOf(entry);
     if (!firsts.has(key)) firsts.set(key, entry);
   }
   return [...firsts.values()];

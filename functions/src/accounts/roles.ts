@@ -2,9 +2,8 @@ import { getAuth, type UserRecord } from "firebase-admin/auth";
 import { FieldValue, getFirestore } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
 
-import { FORMAT_VERSION } from "@/data/basics";
 import type { Role } from "@/data/editing";
-import type { User } from "@/data/learner";
+import { newUser } from "@/rules/learner";
 
 import { collection } from "../collections";
 import { nullIfNoAccount } from "./signIns";
@@ -15,20 +14,8 @@ export async function accountWithEmail(email: string): Promise<UserRecord> {
   return account;
 }
 
-const firstRecordOf = (account: UserRecord): User => ({
-  v: FORMAT_VERSION,
-  id: account.uid,
-  email: account.email ?? "",
-  level: "A1",
-  created_at: new Date(account.metadata.creationTime).toISOString(),
-  streak_days: 0,
-  last_active: null,
-  active_days: [],
-  placement: null,
-  opened_unit_ids: [],
-  introduced_unit_ids: [],
-  completed_unit_ids: [],
-});
+const firstRecordOf = ({ uid, email = "", metadata }: UserRecord) =>
+  newUser({ uid, email }, new Date(metadata.creationTime).toISOString());
 
 /** The claim comes first, so that an app that sees the new role finds it in a refreshed token. */
 export async function assignRole(account: UserRecord, role: Role): Promise<void> {

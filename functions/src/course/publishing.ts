@@ -4,11 +4,12 @@ import { z } from "zod";
 
 import { characterSchema, storySchema } from "@/data/catalog";
 import type { PublishProblem } from "@/data/editing";
+import type { Kind } from "@/data/material";
 import { draftSchema, type Draft } from "@/data/unit";
 import { publishProblems } from "@/rules/publishing";
 import { charactersNamedBy, speakersOf, unitOf } from "@/rules/publishingUnit";
 
-import { collection, type MaterialKind } from "../collections";
+import { collection } from "../collections";
 import {
   courseWith,
   courseWithout,
@@ -21,7 +22,7 @@ import {
   type Cast,
 } from "./publishedCourse";
 
-const readAll = async (transaction: Transaction, kind: MaterialKind, ids: string[]) =>
+const readAll = async (transaction: Transaction, kind: Kind, ids: string[]) =>
   ids.length === 0
     ? []
     : transaction.getAll(...[...new Set(ids)].map((id) => collection(kind).doc(id)));
