@@ -8,8 +8,10 @@ import type { WordRange } from "@/data/scoring";
 import { drillSteps } from "@/rules/drill";
 import { closesScene } from "@/rules/lessonOrder";
 
+import type { AccountState } from "../../dev/seed/account";
 import { decodeClip } from "../../scripts/course/media/decode";
 import { mediaFile, voiceOf } from "./course";
+import { newAccount, signIn } from "./fixtures";
 import { say } from "./microphone";
 
 export const button = (page: Page, name: string | RegExp) =>
@@ -31,6 +33,13 @@ export async function voiceOfWords(line: Line, range: WordRange) {
 /** From the course map into the lesson that «Continuar» points at. */
 export async function resumeLesson(page: Page) {
   await button(page, /Continuar/).click();
+}
+
+/** Opens a line of unit 1 as a new learner who has mastered the lines before it. */
+export async function openLesson(page: Page, line: Line, state: AccountState = {}) {
+  await signIn(page, await newAccount({ linesMastered: line.order - 1, ...state }));
+  await resumeLesson(page);
+  await expect(page.getByRole("heading", { name: line.text_en })).toBeVisible();
 }
 
 /** Says every step from the one on screen to the full line, and goes on to the exercises. */

@@ -1,10 +1,10 @@
 import formatDuration from "format-duration";
 import { useEffect, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 
-import { Announced, IconBadge, Text, Touchable, Waveform } from "@/components/ui";
+import { Announced, IconBadge, Text, Waveform } from "@/components/ui";
 import type { Recorder } from "@/hooks/useRecorder";
 import { haptics } from "@/services/haptics";
 import { radius, space, useColors } from "@/theme";
@@ -27,6 +27,7 @@ export function RecordButton({ recorder, size = "large", hint }: Props) {
   const { gesture, onTap, wasTapped } = useHoldOrTap(recorder);
   const { bars, elapsedMs } = useSyncExternalStore(recorder.meter.subscribe, recorder.meter.get);
   const isRecording = recorder.phase === "recording";
+  const isHeld = isRecording || recorder.phase === "opening";
   const notice = recorder.notice && t(`audio.notice.${recorder.notice}`);
   const halo = { backgroundColor: colors.cue, transform: [{ scale: 1.1 + bars.at(-1)! / 700 }] };
 
@@ -38,7 +39,8 @@ export function RecordButton({ recorder, size = "large", hint }: Props) {
     <GestureHandlerRootView style={styles.root}>
       <View style={styles.row}>
         <Waveform peaks={isRecording ? bars : []} />
-        <Touchable
+        <Pressable
+          role="button"
           aria-label={t(isRecording ? "audio.recordEnd" : "audio.record")}
           onPress={onTap}
           onAccessibilityTap={onTap}
@@ -46,11 +48,11 @@ export function RecordButton({ recorder, size = "large", hint }: Props) {
         >
           <GestureDetector gesture={gesture}>
             <View collapsable={false}>
-              <View style={[styles.halo, styles.round, isRecording && halo]} />
+              <View style={[styles.halo, styles.round, isHeld && halo]} />
               <IconBadge icon="microphone" tone="cue" size={DIAMETERS[size]} />
             </View>
           </GestureDetector>
-        </Touchable>
+        </Pressable>
         <Waveform peaks={isRecording ? [...bars].reverse() : []} />
       </View>
       {isRecording ? (
@@ -73,7 +75,7 @@ export function RecordButton({ recorder, size = "large", hint }: Props) {
 }
 
 const styles = StyleSheet.create({
-  root: { alignSelf: "stretch", gap: space.md },
+  root: { alignSelf: "stretch", gap: space.md, paddingTop: space.xs },
   row: { flexDirection: "row", alignItems: "center", gap: space.xl },
   round: { borderRadius: radius.round },
   halo: { position: "absolute", inset: 0, opacity: 0.35 },

@@ -6,7 +6,7 @@ import type { Span } from "@/data/basics";
 import { useSpokenIndex } from "@/hooks/usePlayer";
 import { writtenWords } from "@/rules/writtenWords";
 import type { Sound } from "@/services/player/sound";
-import { space, useColors } from "@/theme";
+import { space, useColors, useLook } from "@/theme";
 
 type Props = Omit<ComponentProps<typeof Text>, "children"> & {
   text: string;
@@ -18,6 +18,7 @@ type Props = Omit<ComponentProps<typeof Text>, "children"> & {
 /** An English line that lights each word as it is said. */
 export function SpokenText({ text, sound, spans, ...rest }: Props) {
   const { cue, onCue } = useColors();
+  const lit = useLook().isStage ? { color: cue } : { backgroundColor: cue, color: onCue };
   const index = useSpokenIndex(sound, spans);
   const word = index === null ? undefined : writtenWords(text)[index];
   return (
@@ -25,9 +26,7 @@ export function SpokenText({ text, sound, spans, ...rest }: Props) {
       {text.slice(0, word?.start)}
       {word && (
         <>
-          <NativeText style={[styles.lit, { backgroundColor: cue, color: onCue }]}>
-            {word.text}
-          </NativeText>
+          <NativeText style={[styles.lit, lit]}>{word.text}</NativeText>
           {text.slice(word.end)}
         </>
       )}

@@ -1,7 +1,7 @@
 import type { Span } from "@/data/basics";
-import type { Line, Timing } from "@/data/line";
+import type { Exercise, Line, Timing } from "@/data/line";
 import type { WordRange } from "@/data/scoring";
-import { chunkRange } from "@/rules/writtenWords";
+import { chunkRange, writtenWords } from "@/rules/writtenWords";
 import type { Sound } from "@/services/player/sound";
 
 /** A sound with what is needed to draw it: `spans` has one entry for each written word. */
@@ -55,6 +55,17 @@ export function coachClip(line: Line, range: WordRange | null = null): Clip {
     sound: { key: word.audio_url },
     spans: [{ start_ms: 0, end_ms: part.durationMs }],
   };
+}
+
+/** An exercise's own recording, or else its line: for a dictation, only the words to be written. */
+export function exerciseClip(
+  { type, answer, audio_url, audio_timing }: Exercise,
+  line: Line,
+): Clip {
+  if (audio_url) return clipOf(audio_url, audio_timing ?? line.character_timing);
+  const range = type === "dictation" ? chunkRange(line.text_en, answer) : null;
+  const isPart = range !== null && range.to - range.from < writtenWords(line.text_en).length;
+  return isPart ? coachClip(line, range) : characterClip(line);
 }
 
 export const wordSound = (line: Line, position: number): Sound =>

@@ -5,7 +5,7 @@ import { Announced, Chip, RichText, Text } from "@/components/ui";
 import type { Line } from "@/data/line";
 import type { Coach } from "@/data/unit";
 import { usePlayer } from "@/hooks/usePlayer";
-import { helpFor, mustFallBack, wordSteps } from "@/rules/drill";
+import { helpFor, isOnDetour, mustFallBack, wordSteps } from "@/rules/drill";
 import { SLOW_RATE } from "@/services/player/sound";
 import { space } from "@/theme";
 
@@ -16,7 +16,7 @@ import type { DrillControls } from "./useDrill";
 
 type Props = { controls: DrillControls; line: Line; coach: Coach };
 
-/** The tip for one word, and more help with each miss. */
+/** The line's note before a take, then the tip for one word, and more help with each miss. */
 export function Coaching({ controls, line, coach }: Props) {
   const { t } = useTranslation();
   const { play } = usePlayer();
@@ -27,6 +27,15 @@ export function Coaching({ controls, line, coach }: Props) {
   const words = wordSteps(line.text_en).slice(step.range?.from, step.range?.to);
   const canPractise = words.length > 1 && !isLeaving(session);
   const word = canPractise && session.focus !== null ? words[session.focus] : undefined;
+  const isFresh = !session.take && tip === null && !isOnDetour(session.drill) && !help.slow;
+
+  if (isFresh && line.pronunciation_note_es !== "") {
+    return (
+      <CoachBubble coach={coach}>
+        <RichText>{line.pronunciation_note_es}</RichText>
+      </CoachBubble>
+    );
+  }
 
   return (
     <>

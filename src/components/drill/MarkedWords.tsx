@@ -8,6 +8,7 @@ import { useSpokenIndex } from "@/hooks/usePlayer";
 import { writtenWords } from "@/rules/writtenWords";
 import { radius, size, space, useColors } from "@/theme";
 
+import { useLineVariant } from "../line-lesson/useLineVariant";
 import { MARK_COLORS, WordMark } from "./WordMark";
 
 type Props = {
@@ -22,6 +23,7 @@ export function MarkedWords({ text, coach, heard, onPress }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const spoken = useSpokenIndex(coach.sound, coach.spans);
+  const variant = useLineVariant(text);
   const words = writtenWords(text);
   return (
     <View role="group" aria-label={text} style={styles.words}>
@@ -35,7 +37,7 @@ export function MarkedWords({ text, coach, heard, onPress }: Props) {
             onPress={() => onPress(index)}
             style={[styles.word, isLit && { backgroundColor: colors.cue }]}
           >
-            <Text variant="display" color={isLit ? "onCue" : MARK_COLORS[mark ?? "clear"]} english>
+            <Text variant={variant} color={isLit ? "onCue" : MARK_COLORS[mark ?? "clear"]} english>
               {text.slice(index === 0 ? 0 : word.start, words[index + 1]?.start).trim()}
             </Text>
             {mark && mark !== "clear" && <WordMark mark={mark} style={styles.mark} />}
@@ -50,7 +52,9 @@ const styles = StyleSheet.create({
   words: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -space.xs },
   word: {
     maxWidth: "100%",
+    minWidth: space.xl,
     minHeight: size.target,
+    alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: space.xs,
     borderRadius: radius.tile,

@@ -37,5 +37,5 @@ function Buttons({ controls: { session, goOn, takeDetour }, onCannotSpeak }: Pro
 
 const styles = StyleSheet.create({
   row: { minHeight: size.button, flexDirection: "row", gap: space.sm },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, paddingVertical: 0 },
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useReducer } from "react";
 
 import { tidyTake } from "@/audio/conversation";
@@ -80,7 +81,7 @@ export function useDrill({ unit, line, from, onDone }: DrillRun) {
   useEffect(() => onStep(), [session.stepTurn]);
 
   // Listening or speaking again holds the step for as long as it lasts.
-  const isAtRest = !isSounding && recorder.phase === "idle";
+  const isAtRest = useIsFocused() && !isSounding && recorder.phase === "idle";
   const leavesAfter = isAtRest && isLeaving(session) ? attemptOutcome(take) : null;
   const onLingered = useEffectEvent(goOn);
   useEffect(() => {

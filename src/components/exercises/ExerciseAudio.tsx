@@ -1,7 +1,8 @@
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { exerciseClip } from "@/components/audio/lineClips";
 import { PlayButton } from "@/components/audio/PlayButton";
 import { SlowChip } from "@/components/audio/SlowChip";
 import { SoundWave } from "@/components/audio/SoundWave";
@@ -13,16 +14,15 @@ import { space } from "@/theme";
 export function ExerciseAudio({ exercise, line }: { exercise: Exercise; line: Line }) {
   const { t } = useTranslation();
   const { play } = usePlayer();
-  const key = exercise.audio_url ?? line.character_audio_url;
-  const { peaks, duration_ms } = exercise.audio_timing ?? line.character_timing;
+  const clip = useMemo(() => exerciseClip(exercise, line), [exercise, line]);
 
-  useEffect(() => void play({ key }), [play, key]);
+  useEffect(() => void play(clip.sound), [play, clip]);
 
   return (
     <Card style={styles.card}>
-      <PlayButton sound={{ key }} label={t("exercises.listen")} tone="primary" size={64} />
-      <SoundWave sound={{ key }} peaks={peaks} durationMs={duration_ms} />
-      <SlowChip sound={{ key }} />
+      <PlayButton sound={clip.sound} label={t("exercises.listen")} tone="primary" size={64} />
+      <SoundWave {...clip} />
+      <SlowChip sound={clip.sound} />
     </Card>
   );
 }

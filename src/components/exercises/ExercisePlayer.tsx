@@ -1,18 +1,15 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { PlaybackNotice } from "@/components/audio/PlaybackNotice";
-import { Button, RichText, Screen, StepBar, Text, TopBar } from "@/components/ui";
+import { Button, Screen, StepBar, TopBar } from "@/components/ui";
 import { hasEnglishChoices, needsListening } from "@/rules/exerciseQueue";
 
 import { Choices } from "./Choices";
 import { ExerciseAudio } from "./ExerciseAudio";
+import { Prompt } from "./Prompt";
 import { TypedAnswer } from "./TypedAnswer";
 import { useExercises, type ExerciseRun } from "./useExercises";
 import { VerdictPanel } from "./VerdictPanel";
-
-/** A longer question is set smaller, so that its choices stay in view. */
-const SHORT_PROMPT = 44;
 
 export function ExercisePlayer(run: ExerciseRun) {
   const { t } = useTranslation();
@@ -41,17 +38,7 @@ export function ExercisePlayer(run: ExerciseRun) {
         )
       }
     >
-      <View>
-        <Text variant="eyebrow" color="accent">
-          {t(`exercises.type.${exercise.type}`)}
-        </Text>
-        <RichText
-          variant={exercise.prompt.length > SHORT_PROMPT ? "heading" : "title"}
-          role="heading"
-        >
-          {exercise.prompt}
-        </RichText>
-      </View>
+      <Prompt {...exercise} />
       {(needsListening(exercise) || exercise.audio_url !== null) && (
         <ExerciseAudio exercise={exercise} line={run.line} />
       )}

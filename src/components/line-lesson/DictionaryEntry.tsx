@@ -5,12 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { characterClip } from "@/components/audio/lineClips";
 import { PlayButton } from "@/components/audio/PlayButton";
 import { Card, Chip, Loading, Notice, Text } from "@/components/ui";
+import { useLoaded } from "@/hooks/useLoaded";
 import { wordKey } from "@/rules/writtenWords";
 import { lookUpWord, type Sense } from "@/state/course/dictionary";
 import { useAppDispatch } from "@/state/hooks";
 import { space } from "@/theme";
-
-import { useLoaded } from "./useLoaded";
 
 /** A word's other meanings in the course, each with a line that uses it so. */
 export function DictionaryEntry({ word, gloss }: { word: string; gloss: string }) {

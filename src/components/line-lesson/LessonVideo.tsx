@@ -6,13 +6,12 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Chip, Notice } from "@/components/ui";
 import type { MediaKey } from "@/data/basics";
+import { useLoaded } from "@/hooks/useLoaded";
 import { usePlayer } from "@/hooks/usePlayer";
 import { usePresence } from "@/hooks/usePresence";
 import { PATIENCE_MS } from "@/services/player/playback";
 import { useServices } from "@/state/hooks";
 import { radius, useColors } from "@/theme";
-
-import { useLoaded } from "./useLoaded";
 
 type Props = { mediaKey: MediaKey; label: string; playsAtOnce?: boolean };
 

@@ -13,11 +13,14 @@ import { useCharacter } from "@/hooks/useCharacter";
 import { usePlayer } from "@/hooks/usePlayer";
 import { space } from "@/theme";
 
+import { useLineVariant } from "./useLineVariant";
+
 /** The line as its character says it, with its meaning. */
 export function LineCard({ line, playsAtOnce }: { line: Line; playsAtOnce: boolean }) {
   const { t } = useTranslation();
   const { play, isPlaying } = usePlayer();
   const speaker = useCharacter(line.character_id);
+  const variant = useLineVariant(line.text_en);
   const [character, coach] = [characterClip(line), coachClip(line)];
   const { sound, spans } = isPlaying(coach.sound) ? coach : character;
 
@@ -43,7 +46,7 @@ export function LineCard({ line, playsAtOnce }: { line: Line; playsAtOnce: boole
         text={line.text_en}
         sound={sound}
         spans={spans}
-        variant="display"
+        variant={variant}
         role="heading"
       />
       <Text variant="lead" color="muted" lang="es">

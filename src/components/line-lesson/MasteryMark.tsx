@@ -1,17 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import {
-  Announced,
-  Button,
-  Card,
-  Divider,
-  Icon,
-  IconBadge,
-  Message,
-  Screen,
-  Text,
-} from "@/components/ui";
+import { CoachPortrait } from "@/components/audio/CoachPortrait";
+import { Announced, Button, Card, Divider, Icon, Message, Screen, Text } from "@/components/ui";
 import type { Line } from "@/data/line";
 import type { Unit } from "@/data/unit";
 import { PASS_MARK } from "@/rules/score";
@@ -67,7 +58,7 @@ export function MasteryMark({ unit, line, onward, onFinish }: Props) {
       }
     >
       <Announced message={title} urgent style={styles.grow}>
-        <Message picture={<IconBadge {...BADGES[standing]} size={96} />} title={title}>
+        <Message picture={<CoachPortrait coach={unit.coach} {...BADGES[standing]} />} title={title}>
           <Card style={styles.card}>
             <Text variant="heading" english>
               {line.text_en}

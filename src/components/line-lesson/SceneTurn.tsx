@@ -42,7 +42,7 @@ export function SceneTurn({ line, isOwn, isReply, isSounding, onPress }: Props) 
 }
 
 const styles = StyleSheet.create({
-  turn: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
-  reply: { flexDirection: "row-reverse" },
+  turn: { flexDirection: "row", alignItems: "flex-end", gap: space.sm, marginRight: space.xxl },
+  reply: { flexDirection: "row-reverse", marginRight: 0, marginLeft: space.xxl },
   bubble: { flexShrink: 1, gap: 0, paddingVertical: space.md },
 });

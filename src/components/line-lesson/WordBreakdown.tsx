@@ -7,7 +7,7 @@ import { PlayButton } from "@/components/audio/PlayButton";
 import { Divider, IconButton, Text, Touchable } from "@/components/ui";
 import type { Line } from "@/data/line";
 import { writtenWords } from "@/rules/writtenWords";
-import { size, space } from "@/theme";
+import { radius, size, space } from "@/theme";
 
 import { DictionaryEntry } from "./DictionaryEntry";
 import { PhoneticKey } from "./PhoneticKey";
@@ -56,9 +56,9 @@ function WordRow({ line, text, position }: { line: Line; text: string; position:
               onPress={() => toggle("symbols")}
               style={styles.phonetic}
             >
-              <Text color="muted" style={styles.explained}>
-                /{phonetic}/
-              </Text>
+              <Card color="page" style={styles.pill}>
+                <Text color="muted">/{phonetic}/</Text>
+              </Card>
             </Touchable>
           )}
         </View>
@@ -87,12 +87,12 @@ const styles = StyleSheet.create({
     marginLeft: space.md,
     marginRight: space.xs,
   },
-  meaning: { flexGrow: 1, flexBasis: 110 },
+  meaning: { flexGrow: 1, flexBasis: 96 },
   phonetic: {
     minWidth: size.target,
     minHeight: size.target,
     alignItems: "flex-end",
     justifyContent: "center",
   },
-  explained: { textDecorationLine: "underline", textDecorationStyle: "dotted" },
+  pill: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.tile },
 });

@@ -9,6 +9,8 @@ export const exercises = {
     translation: ["Traduce al inglés", "Translate into English"],
     comprehension: ["Comprensión", "Comprehension"],
   },
+  writeIt: ["Escribe lo que oyes", "Type what you hear"],
+  whoSpeaks: ["¿Quién habla?", "Who is speaking?"],
   listen: ["Escuchar el audio", "Play the audio"],
   answer: ["Tu respuesta", "Your answer"],
   placeholder: ["Escribe en inglés", "Type in English"],

@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 
 import { createObservable } from "../observable";
 import { enterPlaybackMode } from "./audioMode";
+import { mayPlay } from "./mayPlay";
 import { startPlayback, type Clip, type Playback } from "./playback";
 import type { PlayOutcome } from "./sound";
 
@@ -33,7 +34,7 @@ function openDevice(): AudioPlayer {
 }
 
 function play(request: Request): Promise<PlayOutcome> {
-  if (isHushed || AppState.currentState === "background") return Promise.resolve("stopped");
+  if (isHushed || !mayPlay()) return Promise.resolve("stopped");
   stop();
   const device = (sharedDevice ??= openDevice());
   state.set({ status: "playing", request });

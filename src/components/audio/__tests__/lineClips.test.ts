@@ -1,4 +1,4 @@
-import { coachClip, wordSound } from "../lineClips";
+import { coachClip, exerciseClip, wordSound } from "../lineClips";
 
 const spanOf = (start_ms, end_ms) => ({ start_ms, end_ms });
 const timing = {
@@ -21,6 +21,13 @@ test("a chunk or a word with no clip of its own is cut from the coach's line", (
   });
   expect(wordSound(bare, 0)).toEqual({ key: "course/line.wav", span: spanOf(0, 340) });
   expect(coachClip(bare, { from: 2, to: 3 }).peaks).toEqual([30, 30, 40, 40]);
+});
+
+test("a dictation with no audio plays exactly the words to be written", () => {
+  const line = { ...bare, character_audio_url: "course/ben.wav", character_timing: timing };
+  const soundFor = (answer) => exerciseClip({ type: "dictation", answer }, line).sound;
+  expect(soundFor("I'm a student")).toEqual({ key: "course/ben.wav" });
+  expect(soundFor("a student")).toEqual({ key: "course/line.wav", span: spanOf(260, 1000) });
 });
 
 test("their own clips come first", () => {

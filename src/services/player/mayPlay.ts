@@ -1,0 +1,3 @@
+import { AppState } from "react-native";
+
+export const mayPlay = (): boolean => AppState.currentState !== "background";

@@ -1,0 +1,125 @@
+import { drillSteps } from "@/rules/drill";
+
+import { course, expect, say, test, untilSpoken, voiceOf } from "../support";
+import {
+  answer,
+  button,
+  drillPrompt,
+  masterLine,
+  openLesson,
+  passExercises,
+  resumeLesson,
+  voiceOfWords,
+} from "../support/lesson";
+
+const { lines } = course.units[0];
+
+test("acceptance 3: the breakdown shows each word's gloss and play button", async ({ page }) => {
+  const [line] = lines;
+  await openLesson(page, line);
+  await expect(page.getByText(line.text_es)).toBeVisible();
+  await button(page, "Desglosar").click();
+
+  const rows = page.getByRole("dialog").getByRole("listitem");
+  await expect(rows).toHaveCount(line.words.length);
+  for (const { position, text, gloss_es, phonetic } of line.words) {
+    await expect(rows.nth(position)).toContainText(`${text}${gloss_es}/${phonetic}/`);
+    await rows
+      .nth(position)
+      .getByRole("button", { name: `Oír «${text}»` })
+      .click();
+  }
+
+  await button(page, /^\/ðɪs\//).click();
+  await expect(page.getByText("La «d» de «cada», con la lengua entre los dientes.")).toBeVisible();
+
+  await button(page, "Buscar «Is» en el diccionario").click();
+  const entry = page.getByRole("status").filter({ hasText: "Diccionario · Is" });
+  await expect(entry).toContainText("También: es");
+  await expect(entry).toContainText("this is my bag.");
+  await expect(page.getByText("No se pudo reproducir el audio.")).toBeHidden();
+});
+
+test("acceptance 6: dictation forgives the full stop, but not «Im student»", async ({ page }) => {
+  const line = lines.find(({ text_en }) => text_en === "I'm a student.");
+  const [dictation, ...others] = line.exercises;
+  await openLesson(page, line);
+  await button(page, "Practicar").click();
+  await button(page, "Ahora no puedo hablar").click();
+
+  await answer(page, dictation, "Im student");
+  await expect(page.getByRole("alert")).toContainText(/Casi.*I'm a student\..*apóstrofo/);
+  await button(page, "Continuar").click();
+  await passExercises(page, others);
+  await answer(page, dictation, "I'm a student");
+  await expect(page.getByText("¡Correcto!")).toBeVisible();
+
+  await button(page, "Continuar").click();
+  await expect(page.getByText("Falta aprobar la frase entera en voz alta")).toBeVisible();
+});
+
+test("«Continuar» resumes at the exact step after a restart", async ({ page }) => {
+  const line = lines[3];
+  const [first, second] = drillSteps(line);
+  await openLesson(page, line);
+  await button(page, "Practicar").click();
+  await say(page, await voiceOfWords(line, first.range));
+  await expect(drillPrompt(page, second.text)).toBeVisible();
+
+  await page.goto("/");
+  await resumeLesson(page);
+  await expect(drillPrompt(page, second.text)).toBeVisible();
+  await button(page, "Ahora no puedo hablar").click();
+  await passExercises(page, line.exercises.slice(0, 1));
+
+  await page.goto("/");
+  await resumeLesson(page);
+  await expect(page.getByRole("progressbar", { name: /^Paso 2 de/ })).toBeVisible();
+  await passExercises(page, line.exercises.slice(1));
+});
+
+test("the third line is followed by the scene so far, and an offer to stop", async ({ page }) => {
+  await openLesson(page, lines[2], { placement: "knows_some" });
+  await masterLine(page, lines[2]);
+  await button(page, "Oír tu escena").click();
+  await expect(button(page, `Tú como Ana ${lines[2].text_en}`)).toBeVisible();
+  await expect(button(page, "Detener la escena")).toBeVisible();
+  await expect(button(page, "Oír la escena")).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText("No se pudo reproducir el audio.")).toBeHidden();
+
+  await button(page, "Parar por hoy").click();
+  await resumeLesson(page);
+  await expect(page.getByRole("heading", { name: lines[3].text_en })).toBeVisible();
+});
+
+test("a line can be mastered with the keyboard alone", async ({ page }) => {
+  async function tabTo(control) {
+    await expect(async () => {
+      if (await control.evaluate((element) => element.matches(":focus"))) return;
+      await page.keyboard.press("Tab");
+      throw new Error("Tab has not reached the control");
+    }).toPass({ intervals: [0], timeout: 20_000 });
+  }
+  async function activate(control) {
+    await tabTo(control);
+    await page.keyboard.press("Enter");
+  }
+
+  const line = lines[3];
+  await openLesson(page, line, { placement: "knows_some" });
+  await activate(button(page, "Practicar"));
+  await untilSpoken(page, voiceOf(line), () => activate(button(page, "Grabar")));
+  await page.keyboard.press("Space");
+  await activate(button(page, "Continuar"));
+  for (const exercise of line.exercises) {
+    if (exercise.choices) {
+      await activate(page.getByRole("radio", { name: exercise.answer, exact: true }));
+      await activate(button(page, "Comprobar"));
+    } else {
+      await expect(page.getByRole("textbox")).toBeFocused();
+      await page.keyboard.type(`${exercise.answer}\n`);
+    }
+    await activate(button(page, "Continuar"));
+  }
+  await expect(page.getByRole("heading", { name: "¡Línea dominada!" })).toBeVisible();
+});
