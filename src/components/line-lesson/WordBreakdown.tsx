@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { wordSound } from "@/components/audio/lineClips";
 import { PlayButton } from "@/components/audio/PlayButton";
-import { Divider, IconButton, Text, Touchable } from "@/components/ui";
+import { Card, Divider, IconButton, Text, Touchable } from "@/components/ui";
 import type { Line } from "@/data/line";
 import { writtenWords } from "@/rules/writtenWords";
 import { radius, size, space } from "@/theme";
