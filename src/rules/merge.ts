@@ -9,15 +9,21 @@ import { union } from "./union";
 // Each merge gives the same result in any order and however often it is repeated. That is what
 // lets a device resend a change, or hear of one twice, without harm.
 
+const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === "object" && value !== null;
+
+export function isSameData(a: unknown, b: unknown): boolean {
+  if (a === b || !isObject(a) || !isObject(b)) return a === b;
+  const keys = Object.keys(a);
+  return keys.length === Object.keys(b).length && keys.every((key) => isSameData(a[key], b[key]));
+}
+
 const sortedKeys = (_key: string, value: unknown): unknown =>
-  value === null || typeof value !== "object" || Array.isArray(value)
-    ? value
-    : Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
+  isObject(value)
+    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+    : value;
 
 const canonical = (value: unknown): string => JSON.stringify(value, sortedKeys);
-
-export const isSameData = (a: unknown, b: unknown): boolean =>
-  a === b || canonical(a) === canonical(b);
 
 /** The one that ranks higher. A tie goes by content, so that every device breaks it alike. */
 function greater<T>(a: T, b: T, rank: (value: T) => string): T {

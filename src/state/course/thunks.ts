@@ -3,7 +3,9 @@ import { catalogSchema, type Catalog } from "@/data/catalog";
 import { Failure, failureKindOf } from "@/data/failure";
 import { unitSchema, type Unit } from "@/data/unit";
 import { isSameData } from "@/rules/merge";
+import { PASS_MARK } from "@/rules/score";
 import { saveOrWarn } from "@/state/device/thunks";
+import { selectProgressByLine } from "@/state/learner/selectors";
 import { settleUnit } from "@/state/learner/thunks";
 import { accountTask, accountThunk } from "@/state/thunk";
 import { courseFiles } from "@/storage/deviceStorage";
@@ -62,6 +64,18 @@ const heldUnit = (id: string) =>
     const shown = () => getState().course.units[id];
     const saved = shown() ?? (await courseFiles(services.files).unit(id).read());
     return shown() ?? (saved && dispatch(show(saved)));
+  });
+
+/** Masters lines that one device drilled and another exercised. */
+export const settleMergedLines = () =>
+  accountThunk(async ({ dispatch, getState }) => {
+    const candidates = Object.values(selectProgressByLine(getState())).filter(
+      ({ mastered, pron_best }) => !mastered && pron_best >= PASS_MARK,
+    );
+    for (const id of new Set(candidates.map((progress) => progress.unit_id))) {
+      const unit = await dispatch(heldUnit(id));
+      if (unit) await dispatch(settleUnit(unit));
+    }
   });
 
 /** The unit from the device if it is there, whatever its revision; else from the server. */

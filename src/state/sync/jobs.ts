@@ -1,12 +1,12 @@
 import { Failure } from "@/data/failure";
 import { createWorker } from "@/services/worker";
 import { selectCatalog } from "@/state/course/selectors";
-import { fetchCatalog, fetchUnitsAhead } from "@/state/course/thunks";
+import { fetchCatalog, fetchUnitsAhead, settleMergedLines } from "@/state/course/thunks";
 import { selectIsOnline } from "@/state/device/slice";
 import { keepIncludedUnits, runDownloads } from "@/state/downloads/job";
 import { selectHasLibrary, selectUser } from "@/state/learner/selectors";
 import { libraryLoaded } from "@/state/learner/slice";
-import { settleStanding, settleUnit } from "@/state/learner/thunks";
+import { settleStanding } from "@/state/learner/thunks";
 import { syncPerformanceMedia } from "@/state/performances/uploads";
 import { verifySavedReceipts } from "@/state/purchases/thunks";
 import type { Account, JobName } from "@/state/session/account";
@@ -30,9 +30,9 @@ const whenOnline =
 
 /** Draws the consequences of what another device, or a newer course, has brought. */
 const settleNews = () =>
-  accountThunk(async ({ dispatch, getState, wake }) => {
+  accountThunk(async ({ dispatch, wake }) => {
     await dispatch(settleStanding());
-    for (const unit of Object.values(getState().course.units)) await dispatch(settleUnit(unit));
+    await dispatch(settleMergedLines());
     for (const job of ["uploads", "ahead", "downloads"] as const) wake(job);
   });
 
