@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 import { shallowEqual, useStore } from "react-redux";
 
 import type { IconName } from "@/components/ui";
-import { setPreferences } from "@/state/device/thunks";
 import { selectCombinedDownload } from "@/state/downloads/combined";
 import { selectIsDownloaded } from "@/state/downloads/selectors";
-import { downloadUnits, removeDownloads } from "@/state/downloads/thunks";
+import { downloadOnMobileData, downloadUnits, removeDownloads } from "@/state/downloads/thunks";
 import { useAppDispatch, useAppSelector, useServices } from "@/state/hooks";
 import type { RootState } from "@/state/reducer";
 import { selectIsPreview } from "@/state/session/selectors";
@@ -27,7 +26,7 @@ function useActions(unitIds: string[]) {
     retry: { label: t("common.retry"), onPress: start },
     goAhead: {
       label: t("downloads.useMobileData"),
-      onPress: () => dispatch(setPreferences({ wifiOnly: false })),
+      onPress: () => dispatch(downloadOnMobileData(unitIds)),
     },
     cancel: {
       label: t("downloads.cancel"),
