@@ -3,7 +3,7 @@ import { useCallback } from "react";
 import { coachClip } from "@/components/audio/lineClips";
 import { Failure } from "@/data/failure";
 import type { Line } from "@/data/line";
-import { useLoaded } from "@/components/line-lesson/useLoaded";
+import { useLoaded } from "@/hooks/useLoaded";
 import type { CardFace } from "@/rules/cards";
 import { chunkRange } from "@/rules/writtenWords";
 import { loadLineOfWord } from "@/state/cards/origin";

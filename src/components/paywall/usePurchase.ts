@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react";
 
-import { useLoaded } from "@/components/line-lesson/useLoaded";
+import { useLoaded } from "@/hooks/useLoaded";
 import { useTask } from "@/hooks/useTask";
 import { selectIsOnline } from "@/state/device/slice";
 import { useAppDispatch, useAppSelector, useServices } from "@/state/hooks";

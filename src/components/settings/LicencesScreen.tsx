@@ -11,7 +11,7 @@ import {
   Screen,
   TopBar,
 } from "@/components/ui";
-import { useLoaded } from "@/components/line-lesson/useLoaded";
+import { useLoaded } from "@/hooks/useLoaded";
 
 import { LibraryGroup } from "./LibraryGroup";
 import { SectionTitle } from "./SectionTitle";
