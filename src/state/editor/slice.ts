@@ -2,14 +2,14 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { FailureKind } from "@/data/failure";
 import type { Address, Kind, Material, Upload, WorkingCopy } from "@/data/material";
+import type { Mismatch } from "@/rules/editing/wordTimes";
 
 export type UploadStage = "waiting" | "listing" | "sending";
 export type QueuedUpload = Upload & { stage: UploadStage; failure: FailureKind | null };
 
-/** The words of `text` that were not heard in a recording. None, if it only says more. */
-export type Mismatch = { text: string; missed: string[] };
-
 type EditorState = {
+  hasReadDevice: boolean;
+  /** Whether there is a course to show, from the device or from the server. */
   hasMaterial: boolean;
   fetchFailure: FailureKind | null;
   material: { [K in Kind]: Record<string, WorkingCopy<Material[K]>> };
@@ -20,6 +20,7 @@ type EditorState = {
 };
 
 const initialState: EditorState = {
+  hasReadDevice: false,
   hasMaterial: false,
   fetchFailure: null,
   material: { stories: {}, characters: {}, drafts: {} },
@@ -34,6 +35,9 @@ export const editorSlice = createSlice({
   name: "editor",
   initialState,
   reducers: {
+    deviceRead(state) {
+      state.hasReadDevice = true;
+    },
     materialLoaded(state) {
       state.hasMaterial = true;
     },
@@ -63,5 +67,6 @@ export const editorSlice = createSlice({
   },
 });
 
-export const { materialLoaded, fetchEnded, copyChanged, savingEnded } = editorSlice.actions;
+export const { deviceRead, materialLoaded, fetchEnded, copyChanged, savingEnded } =
+  editorSlice.actions;
 export const { uploadQueued, uploadMoved, uploadEnded, audioChecked } = editorSlice.actions;

@@ -1,0 +1,38 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { IconBadge, Row } from "@/components/ui";
+import { selectCopy, selectIsMine, selectStanding } from "@/state/editor/selectors";
+import { useAppSelector } from "@/state/hooks";
+
+import { Chevron } from "../form/Section";
+import { useEditorNavigation } from "../routes";
+
+const BADGES = {
+  draft: { icon: "pen", tone: "disabled" },
+  published: { icon: "check", tone: "soft" },
+  changed: { icon: "arrow-up", tone: "cue" },
+  conflict: { icon: "code-compare", tone: "cue" },
+} as const;
+
+export const DraftRow = memo(function DraftRow({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const navigation = useEditorNavigation();
+  const copy = useAppSelector((state) => selectCopy(state, { kind: "drafts", id }));
+  const standing = useAppSelector((state) => selectStanding(state, id));
+  const isMine = useAppSelector((state) => selectIsMine(state, { kind: "drafts", id }));
+  if (!copy) return null;
+  const { order, level, title_en } = copy.current;
+  const status = copy.conflicts.length > 0 ? "conflict" : standing;
+  const details = [level, t(`editor.standing.${status}`), !isMine && t("editor.readOnly.title")];
+  return (
+    <Row
+      english={title_en !== ""}
+      title={`${order}. ${title_en || t("editor.untitled")}`}
+      detail={details.filter(Boolean).join(" · ")}
+      leading={<IconBadge {...BADGES[status]} size={40} />}
+      trailing={<Chevron />}
+      onPress={() => navigation.navigate("EditorUnit", { unitId: id })}
+    />
+  );
+});

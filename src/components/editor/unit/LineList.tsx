@@ -1,0 +1,92 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "@/components/art/Avatar";
+import { Button, ListCard, Row, Text } from "@/components/ui";
+import type { Draft } from "@/data/unit";
+import { moved } from "@/rules/editing/lists";
+import { addLine } from "@/state/editor/additions";
+import { editDraft } from "@/state/editor/edits";
+import { useAppDispatch } from "@/state/hooks";
+
+import { personIn, useCast } from "../cast/useCast";
+import { useCanEdit } from "../form/CanEdit";
+import { MoveButtons, ReorderToggle } from "../form/Reordering";
+import { Chevron } from "../form/Section";
+import { useEditorNavigation } from "../routes";
+
+import { useLineStatus } from "./useLineStatus";
+
+export function LineList({ draft }: { draft: Draft }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useEditorNavigation();
+  const canEdit = useCanEdit();
+  const cast = useCast(draft);
+  const statusOf = useLineStatus(draft);
+  const [isReordering, setReordering] = useState(false);
+  const { id: unitId, lines } = draft;
+
+  const open = (lineId: string) => navigation.navigate("EditorLine", { unitId, lineId });
+  const move = (lineId: string, step: -1 | 1) =>
+    dispatch(editDraft(unitId, (now) => ({ ...now, lines: moved(now.lines, lineId, step) })));
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <Text variant="eyebrow" color="accent" role="heading">
+          {t("editor.unit.lines")}
+        </Text>
+        {canEdit && lines.length > 1 && (
+          <ReorderToggle isOn={isReordering} onChange={setReordering} />
+        )}
+      </View>
+      {lines.length === 0 ? (
+        <Text color="muted">{t("editor.unit.noLines")}</Text>
+      ) : (
+        <ListCard>
+          {lines.map((line, index) => (
+            <Row
+              key={line.id}
+              english={line.text_en !== ""}
+              title={line.text_en || t("editor.line.title", { number: index + 1 })}
+              {...statusOf(line)}
+              leading={<Avatar person={personIn(cast, line)} mood={line.mood} size={40} />}
+              trailing={
+                isReordering ? (
+                  <MoveButtons
+                    name={line.text_en}
+                    index={index}
+                    count={lines.length}
+                    onMove={(step) => move(line.id, step)}
+                  />
+                ) : (
+                  <Chevron />
+                )
+              }
+              onPress={isReordering ? undefined : () => open(line.id)}
+            />
+          ))}
+        </ListCard>
+      )}
+      {canEdit && (
+        <Button
+          tone="soft"
+          icon="plus"
+          label={t("editor.line.add")}
+          onPress={() => open(dispatch(addLine(unitId)))}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+});

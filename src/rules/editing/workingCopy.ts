@@ -1,0 +1,60 @@
+import type { Conflict, Kind, Material, WorkingCopy } from "@/data/material";
+import type { Draft } from "@/data/unit";
+
+import { isSameData } from "../merge";
+
+import { stillOpen } from "./conflicts";
+import { withDerivedParts } from "./derived";
+import { mergeVersions, type Versions } from "./threeWay";
+
+type AnyRecord = Material[Kind];
+
+const isDraft = (record: AnyRecord): record is Draft => "lines" in record;
+
+export const isUnsaved = ({ saved, current }: WorkingCopy<unknown>): boolean => saved !== current;
+
+export function workingCopy<T extends AnyRecord>(
+  saved: T | null,
+  current: T,
+  conflicts: Conflict[] = [],
+): WorkingCopy<T> {
+  return {
+    saved,
+    current: saved && isSameData(saved, current) ? saved : current,
+    conflicts: stillOpen(current, conflicts),
+  };
+}
+
+const settled = <T extends AnyRecord>(record: T, sources: AnyRecord[]): T =>
+  isDraft(record) ? { ...record, ...withDerivedParts(record, sources.filter(isDraft)) } : record;
+
+export const edited = <T extends AnyRecord>(copy: WorkingCopy<T>, record: T): WorkingCopy<T> =>
+  workingCopy(copy.saved, settled(record, [copy.current]), copy.conflicts);
+
+function mergeRecords<T extends AnyRecord>(versions: Versions<T>) {
+  const { base, mine, theirs } = versions;
+  if (isSameData(mine, base)) return { merged: theirs, conflicts: [] };
+  if (isSameData(theirs, base)) return { merged: mine, conflicts: [] };
+  const { merged, conflicts } = mergeVersions(versions);
+  return { merged: settled(merged, [mine, theirs]), conflicts };
+}
+
+/** This window's unsaved edits, carried over to a newer version of their record. */
+export function rebased<T extends AnyRecord>(copy: WorkingCopy<T>, newer: T): WorkingCopy<T> {
+  // Only this device can have made a record that it holds as new: the reply must have been lost.
+  const base = copy.saved ?? newer;
+  const { merged, conflicts } = mergeRecords({ base, mine: copy.current, theirs: newer });
+  return workingCopy(newer, merged, [...copy.conflicts, ...conflicts]);
+}
+
+/** The edits that two windows left on one device, as one window's. */
+export function combined<T extends AnyRecord>(one: WorkingCopy<T>, other: WorkingCopy<T>) {
+  const { current, conflicts } = rebased(other, one.current);
+  return workingCopy(one.saved, current, [...one.conflicts, ...conflicts]);
+}
+
+/** What to write over `stored`. The server takes a draft only one revision further. */
+export function nextVersion<T extends AnyRecord>(record: T, stored: T | null): T {
+  if (!stored || record === stored || !isDraft(stored)) return record;
+  return { ...record, revision: stored.revision + 1 };
+}
