@@ -1,7 +1,7 @@
 import { getAuth } from "firebase-admin/auth";
 import { FieldValue, getFirestore } from "firebase-admin/firestore";
 
-import { FORMAT_VERSION, mediaKeySchema } from "@/data/basics";
+import { FORMAT_VERSION, idSchema } from "@/data/basics";
 import type { MediaStore } from "@/services/mediaStore";
 
 import { collection } from "../collections";
@@ -19,31 +19,33 @@ export const hasSignIn = async (uid: string): Promise<boolean> =>
 export async function closeAccount(uid: string): Promise<void> {
   await collection("deletions")
     .doc(uid)
-    .set({ v: FORMAT_VERSION, closed_at: FieldValue.serverTimestamp() });
+    .set({ v: FORMAT_VERSION, closed_at: FieldValue.serverTimestamp() }, { merge: true });
   await getAuth().deleteUser(uid).catch(nullIfNoAccount);
 }
 
-/** A key is made from its record's path, so nothing that a learner wrote can aim it elsewhere. */
-async function removeMedia(uid: string, mediaStore: MediaStore) {
-  const performances = await collection("users").doc(uid).collection("performances").select().get();
-  for (const { ref } of performances.docs) {
-    const key = mediaKeySchema.safeParse(`${ref.path}.wav`);
-    if (key.success) await mediaStore.delete(key.data);
+/**
+ * Copies the account's performance ids to its tombstone, and gives all that are there. They outlive
+ * the records so that the sweep can remove an upload that was still on its way.
+ */
+async function notePerformances(uid: string): Promise<string[]> {
+  const tombstone = collection("deletions").doc(uid);
+  const { docs } = await collection("users").doc(uid).collection("performances").select().get();
+  if (docs.length > 0) {
+    await tombstone.update({ performance_ids: FieldValue.arrayUnion(...docs.map(({ id }) => id)) });
   }
+  return idSchema.array().parse((await tombstone.get()).get("performance_ids") ?? []);
 }
 
 /** Removes all that a closed account left, but its tombstone. Safe to repeat after any failure. */
 export async function eraseData(uid: string, mediaStore?: MediaStore): Promise<void> {
-  const user = collection("users").doc(uid);
-  // First, or a refund notice could write the entitlement again.
-  await releasePurchases(uid);
+  // The purchases go first, or a refund notice could write the entitlement again.
+  const [performanceIds] = await Promise.all([notePerformances(uid), releasePurchases(uid)]);
   await Promise.all([
     moveMaterial(uid, null),
     collection("entitlements").doc(uid).delete(),
     collection("usage").doc(uid).delete(),
-    user.delete(),
+    getFirestore().recursiveDelete(collection("users").doc(uid)),
   ]);
-  // The records go last, since they are the only list of the media.
-  if (mediaStore) await removeMedia(uid, mediaStore);
-  await getFirestore().recursiveDelete(user);
+  // A key is made here, not read from a record, so nothing that a learner wrote can aim it.
+  for (const id of performanceIds) await mediaStore?.delete(`users/${uid}/performances/${id}.wav`);
 }
