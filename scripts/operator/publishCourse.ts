@@ -3,10 +3,7 @@ import path from "node:path";
 
 import type { DocumentData } from "firebase-admin/firestore";
 import PQueue from "p-queue";
-import { z } from "zod";
 
-import { characterSchema, storySchema } from "@/data/catalog";
-import { draftSchema } from "@/data/unit";
 import type { DraftContent } from "@/rules/publishingUnit";
 import type { MediaStore } from "@/services/mediaStore";
 
@@ -18,17 +15,12 @@ import {
   type Cast,
 } from "../../functions/src/course/publishedCourse";
 import { copyToLearners } from "../../functions/src/course/publishing";
+import { builtCourseSchema } from "../course/builtCourse";
 import { compareWithStored, writeShipped } from "./shippedMaterial";
 
 /** Keeps a transaction well under Firestore's 10 MiB, and the emulator's 4. */
 const DRAFTS_AT_ONCE = 8;
 const UPLOADS_AT_ONCE = 8;
-
-const courseSchema = z.object({
-  stories: z.array(storySchema).min(1),
-  characters: z.array(characterSchema).min(1),
-  drafts: z.array(draftSchema.omit({ owner_id: true })),
-});
 
 /** Document paths: those written, and those left as an editor changed them. */
 type Outcome = { written: string[]; kept: string[] };
@@ -101,7 +93,7 @@ export async function publishCourse(options: {
 }): Promise<Outcome> {
   const { builtFolder, editorId, mediaStore } = options;
   const json = await readFile(path.join(builtFolder, "course.json"), "utf8");
-  const { drafts, ...cast } = courseSchema.parse(JSON.parse(json));
+  const { drafts, ...cast } = builtCourseSchema.parse(JSON.parse(json));
   if (mediaStore) await uploadMedia(path.join(builtFolder, "media"), mediaStore);
 
   const outcomes = [

@@ -33,9 +33,10 @@ export async function compareWithStored<T extends Material>(
 ) {
   const toWrite: { record: T; stored: DocumentData | undefined }[] = [];
   const kept: string[] = [];
-  const stamps = await transaction.getAll(...records.map((record) => stampOf(kind, record)));
-  for (const [index, record] of records.entries()) {
-    const lastShipped: string | undefined = stamps[index]?.get("digest");
+  const stamps = await transaction.get(collection("shipped"));
+  const digests = new Map(stamps.docs.map((stamp) => [stamp.id, String(stamp.get("digest"))]));
+  for (const record of records) {
+    const lastShipped = digests.get(stampOf(kind, record).id);
     if (lastShipped === digestOf(record)) continue;
     const stored = (await transaction.get(collection(kind).doc(record.id))).data();
     if (lastShipped === (stored && digestOf(stored))) toWrite.push({ record, stored });
