@@ -5,7 +5,8 @@ import { APOSTROPHES, writtenWords } from "./writtenWords";
 /** Bounds the work on a code such as «101-B-202-C-303». */
 const MOST_READINGS = 16;
 
-const SHORTHAND = new Map([
+/** Signs, abbreviations and second spellings. */
+const SAID_AS = new Map([
   ["&", ["and"]],
   ["+", ["plus"]],
   ["@", ["at"]],
@@ -20,6 +21,13 @@ const SHORTHAND = new Map([
   ["apt", ["apartment", "apt"]],
   ["prof", ["professor"]],
   ["vs", ["versus"]],
+  ["alright", ["all right"]],
+  ["everyday", ["every day"]],
+  ["goodbye", ["goodbye", "good bye"]],
+  ["goodnight", ["good night"]],
+  ["colour", ["color"]],
+  ["favourite", ["favorite"]],
+  ["neighbour", ["neighbor"]],
 ]);
 
 /** A number with its signs, a run of letters, or a sign that is said. */
@@ -41,7 +49,7 @@ const inSequence = (parts: Reading[][]): Reading[] =>
 function pieceReadings(piece: string): Reading[] {
   if (/\d/.test(piece)) return numberReadings(piece) ?? digitReadings(piece.replace(/\D/g, ""));
   const word = piece.toLowerCase();
-  const asWords = (SHORTHAND.get(word) ?? [word]).map((said) => [said]);
+  const asWords = (SAID_AS.get(word) ?? [word]).map((said) => said.split(" "));
   return /^[A-Z]{2,5}$/.test(piece) ? [...asWords, letterNames(piece)] : asWords;
 }
 

@@ -75,6 +75,7 @@ describe("saysTheSame", () => {
     ["It's at eight thirty", "It's at 8:30"],
     ["OK, Mr. Lee", "okay mister Lee"],
     ["my e-mail", "my email"],
+    ["Goodnight, neighbour", "Good night, neighbor"],
   ])("«%s» is «%s»", (a, b) => {
     expect([saysTheSame(a, b), saysTheSame(b, a)]).toEqual([true, true]);
   });
