@@ -1,8 +1,10 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Clip } from "@/components/audio/lineClips";
 import { PlayButton } from "@/components/audio/PlayButton";
+import { SlowChip } from "@/components/audio/SlowChip";
 import { SoundWave } from "@/components/audio/SoundWave";
 import { Card, Text } from "@/components/ui";
 import { space, type ColorName } from "@/theme";
@@ -20,17 +22,22 @@ export function Comparison({ coachName, coach, own }: Props) {
         label={t("lesson.hear", { name: coachName })}
         color="meter"
         {...coach}
-      />
+      >
+        {!own && <SlowChip sound={coach.sound} />}
+      </Voice>
       {own && <Voice name={t("drill.you")} label={t("drill.hearYourself")} color="ink" {...own} />}
     </Card>
   );
 }
 
-function Voice({
-  name,
-  label,
-  ...wave
-}: Recording & { name: string; label: string; color: ColorName }) {
+type VoiceProps = Recording & {
+  name: string;
+  label: string;
+  color: ColorName;
+  children?: ReactNode;
+};
+
+function Voice({ name, label, children, ...wave }: VoiceProps) {
   return (
     <View style={styles.voice}>
       <PlayButton sound={wave.sound} label={label} size={44} />
@@ -38,6 +45,7 @@ function Voice({
         {name}
       </Text>
       <SoundWave {...wave} />
+      {children}
     </View>
   );
 }

@@ -35,12 +35,14 @@ export function LineCard({ line, playsAtOnce }: { line: Line; playsAtOnce: boole
         <Text variant="strong" style={styles.name}>
           {t("lesson.says", { name: speaker.name })}
         </Text>
-        <SlowChip sound={character.sound} />
-        <PlayButton
-          sound={character.sound}
-          label={t("lesson.hear", { name: speaker.name })}
-          tone="primary"
-        />
+        <View style={styles.controls}>
+          <SlowChip sound={character.sound} />
+          <PlayButton
+            sound={character.sound}
+            label={t("lesson.hear", { name: speaker.name })}
+            tone="primary"
+          />
+        </View>
       </View>
       <SpokenText
         text={line.text_en}
@@ -59,5 +61,6 @@ export function LineCard({ line, playsAtOnce }: { line: Line; playsAtOnce: boole
 const styles = StyleSheet.create({
   card: { gap: space.xs },
   speaker: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md },
+  controls: { flexDirection: "row", gap: space.md },
   name: { flexGrow: 1, flexShrink: 1 },
 });

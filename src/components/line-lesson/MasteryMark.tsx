@@ -17,7 +17,7 @@ import type { Onward } from "./useLineStudy";
 const BADGES = {
   mastered: { icon: "check", tone: "right" },
   waiting: { icon: "clock", tone: "cue" },
-  unfinished: { icon: "bookmark", tone: "soft" },
+  unfinished: { icon: "bookmark", tone: "primary" },
 } as const;
 
 const SIGNS = {
@@ -100,6 +100,6 @@ function Fact({ sign, text }: { sign: keyof typeof SIGNS; text: string }) {
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   card: { alignSelf: "stretch", marginTop: space.sm, marginHorizontal: -space.sm },
-  fact: { flexDirection: "row", gap: space.sm },
+  fact: { flexDirection: "row", alignItems: "center", gap: space.sm },
   text: { flex: 1 },
 });

@@ -50,9 +50,9 @@ export function useLineStudy({ unit, line, sitting, onSitting, onLine, onPerform
   const next = nextLine(unit.lines, line, (of) => needsWork(of) && !sitting.seen.includes(of.id));
 
   const [stage, setStage] = useState((): Stage => {
-    if (place?.line_id !== line.id) return { name: "lesson" };
-    if (place.stage === "drill") return { name: "drill", from: place.step };
-    const exercises = place.stage === "exercises" ? toDo(line, true, place.step) : [];
+    if (place?.line_id !== line.id || place.stage === "lesson") return { name: "lesson" };
+    if (place.stage === "drill" && !isSpoken(line)) return { name: "drill", from: place.step };
+    const exercises = toDo(line, true, place.stage === "exercises" ? place.step : 0);
     return exercises.length > 0 ? { name: "exercises", exercises } : { name: "lesson" };
   });
 

@@ -3,6 +3,7 @@ import type { Strings } from "../pairs";
 export const drill = {
   title: ["Escucha y repite", "Listen and repeat"],
   oneWord: ["Solo esta palabra", "Just this word"],
+  part: ["Parte {{number}}", "Part {{number}}"],
   fullLine: ["Frase entera", "Whole line"],
   holdToRepeat: ["Mantén presionado para repetir", "Hold to repeat"],
   cannotSpeak: ["Ahora no puedo hablar", "I can't speak now"],
