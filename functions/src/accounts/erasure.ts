@@ -2,6 +2,7 @@ import { getAuth } from "firebase-admin/auth";
 import { FieldValue, getFirestore } from "firebase-admin/firestore";
 
 import { FORMAT_VERSION, idSchema } from "@/data/basics";
+import { performanceKeyOf } from "@/rules/performanceKey";
 import type { MediaStore } from "@/services/mediaStore";
 
 import { collection } from "../collections";
@@ -47,5 +48,5 @@ export async function eraseData(uid: string, mediaStore?: MediaStore): Promise<v
     getFirestore().recursiveDelete(collection("users").doc(uid)),
   ]);
   // A key is made here, not read from a record, so nothing that a learner wrote can aim it.
-  for (const id of performanceIds) await mediaStore?.delete(`users/${uid}/performances/${id}.wav`);
+  for (const id of performanceIds) await mediaStore?.delete(performanceKeyOf(uid, id));
 }
