@@ -44,5 +44,12 @@ export function useRecorder({ onTake }: { onTake: (samples: Samples) => void }) 
     if (samples) latestOnTake.current(samples);
   }, [recorder]);
 
-  return { phase, notice, meter: recorder.meter, start, stop: recorder.stop };
+  return {
+    phase,
+    notice,
+    meter: recorder.meter,
+    start,
+    stop: recorder.stop,
+    cancel: recorder.cancel,
+  };
 }

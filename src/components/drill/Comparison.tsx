@@ -10,10 +10,16 @@ import { Card, Text } from "@/components/ui";
 import { space, type ColorName } from "@/theme";
 
 type Recording = Omit<Clip, "spans">;
-type Props = { coachName: string; coach: Recording; own: Recording | undefined };
+type Props = {
+  coachName: string;
+  coach: Recording;
+  own: Recording | undefined;
+  /** A newer take is being scored, and has replaced the file of `own`. */
+  isReplaced: boolean;
+};
 
 /** The coach's recording, and the learner's beneath it. */
-export function Comparison({ coachName, coach, own }: Props) {
+export function Comparison({ coachName, coach, own, isReplaced }: Props) {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
@@ -25,7 +31,15 @@ export function Comparison({ coachName, coach, own }: Props) {
       >
         {!own && <SlowChip sound={coach.sound} />}
       </Voice>
-      {own && <Voice name={t("drill.you")} label={t("drill.hearYourself")} color="ink" {...own} />}
+      {own && (
+        <Voice
+          name={t("drill.you")}
+          label={t("drill.hearYourself")}
+          color="ink"
+          disabled={isReplaced}
+          {...own}
+        />
+      )}
     </Card>
   );
 }
@@ -34,13 +48,14 @@ type VoiceProps = Recording & {
   name: string;
   label: string;
   color: ColorName;
+  disabled?: boolean;
   children?: ReactNode;
 };
 
-function Voice({ name, label, children, ...wave }: VoiceProps) {
+function Voice({ name, label, disabled, children, ...wave }: VoiceProps) {
   return (
     <View style={styles.voice}>
-      <PlayButton sound={wave.sound} label={label} size={44} />
+      <PlayButton sound={wave.sound} label={label} size={44} disabled={disabled} />
       <Text variant="small" color="muted" style={styles.name}>
         {name}
       </Text>

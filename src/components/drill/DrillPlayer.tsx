@@ -71,7 +71,12 @@ export function DrillPlayer(run: DrillRun) {
       </Card>
       <PlaybackNotice />
       <Coaching controls={controls} line={line} coach={unit.coach} />
-      <Comparison coachName={COACH_NAMES[unit.coach]} coach={coach} own={own} />
+      <Comparison
+        coachName={COACH_NAMES[unit.coach]}
+        coach={coach}
+        own={own}
+        isReplaced={isScoring}
+      />
       {scoreOf(session) && (
         <Text variant="small" color="muted" centered>
           {t("drill.tapWord")}

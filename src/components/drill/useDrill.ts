@@ -10,7 +10,14 @@ import type { Line } from "@/data/line";
 import type { Unit } from "@/data/unit";
 import { usePlayer } from "@/hooks/usePlayer";
 import { useRecorder } from "@/hooks/useRecorder";
-import { advance, currentStep, isOnDetour, startDrill, type DrillStep } from "@/rules/drill";
+import {
+  advance,
+  currentStep,
+  isOnDetour,
+  startDrill,
+  type Drill,
+  type DrillStep,
+} from "@/rules/drill";
 import { haptics } from "@/services/haptics";
 import { useAppDispatch } from "@/state/hooks";
 import { submitTake } from "@/state/takes/thunks";
@@ -60,9 +67,15 @@ export function useDrill({ unit, line, from, onDone }: DrillRun) {
       haptics[attemptOutcome(judged) === "passed" ? "pass" : "miss"]();
   }
 
+  function moveTo(next: Drill) {
+    // A take that began on this step must not be scored against the next.
+    recorder.cancel();
+    send({ type: "moved", drill: next });
+  }
+
   function goOn() {
     const next = advance(drill);
-    if (next) send({ type: "moved", drill: next });
+    if (next) moveTo(next);
     else onDone();
   }
 
@@ -98,6 +111,6 @@ export function useDrill({ unit, line, from, onDone }: DrillRun) {
     goOn,
     compareWord,
     /** Says these words one by one, then returns to the step. With none it returns at once. */
-    takeDetour: (detour: DrillStep[]) => send({ type: "moved", drill: { ...drill, detour } }),
+    takeDetour: (detour: DrillStep[]) => moveTo({ ...drill, detour }),
   };
 }

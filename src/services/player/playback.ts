@@ -26,6 +26,7 @@ export function startPlayback(device: AudioPlayer, clip: Clip, listeners: Listen
   const updates = device.addListener("playbackStatusUpdate", (status) => {
     if (phase === "fetching") return;
     if (status.error) end("failed");
+    else if (status.didJustFinish && phase === "playing") end("finished");
     else tick();
   });
 

@@ -100,6 +100,18 @@ test("a slow score does not replace that of a later take", async () => {
   expect(screen.getByText("¡Aprobado!")).toBeVisible();
 });
 
+test("leaving a step in mid-take drops the take", async () => {
+  const { speak, scorer } = await openLesson({});
+  await press("Practicar");
+  await speak(MISS);
+  await press("Grabar");
+  await wait(800);
+  await press("Practicar «student»");
+  await wait(200);
+  expect(screen.queryByText(/al terminar/)).toBeNull();
+  expect(scorer).toHaveBeenCalledTimes(1);
+});
+
 test("speaking and listening are put off without passing, for the next line too", async () => {
   const exercises = [exercise("dictation"), exercise("translation")];
   await openLesson({ exercises }, { exercises });
