@@ -31,11 +31,20 @@ const settled = <T extends AnyRecord>(record: T, sources: AnyRecord[]): T =>
 export const edited = <T extends AnyRecord>(copy: WorkingCopy<T>, record: T): WorkingCopy<T> =>
   workingCopy(copy.saved, settled(record, [copy.current]), copy.conflicts);
 
-function mergeRecords<T extends AnyRecord>(versions: Versions<T>) {
-  const { base, mine, theirs } = versions;
+/** A line's number follows from its place, so a new one is no edit to that line. */
+const unnumbered = <T extends AnyRecord>(record: T): T =>
+  isDraft(record)
+    ? { ...record, lines: record.lines.map((line) => ({ ...line, order: 0 })) }
+    : record;
+
+function mergeRecords<T extends AnyRecord>({ base, mine, theirs }: Versions<T>) {
   if (isSameData(mine, base)) return { merged: theirs, conflicts: [] };
   if (isSameData(theirs, base)) return { merged: mine, conflicts: [] };
-  const { merged, conflicts } = mergeVersions(versions);
+  const { merged, conflicts } = mergeVersions({
+    base: unnumbered(base),
+    mine: unnumbered(mine),
+    theirs: unnumbered(theirs),
+  });
   return { merged: settled(merged, [mine, theirs]), conflicts };
 }
 

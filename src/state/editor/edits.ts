@@ -6,6 +6,7 @@ import { withText } from "@/rules/editing/lineText";
 import { changed } from "@/rules/editing/lists";
 import { edited, isUnsaved, workingCopy } from "@/rules/editing/workingCopy";
 import { saveOrWarn } from "@/state/device/thunks";
+import { syncNow } from "@/state/sync/thunks";
 import type { AppThunk } from "@/state/thunk";
 
 import { editorTask } from "./desk";
@@ -76,4 +77,5 @@ export const discardEdits =
   (dispatch, getState) => {
     const saved = selectCopy(getState(), address)?.saved;
     void dispatch(hold(address, saved ? workingCopy(saved, saved) : null));
+    dispatch(syncNow());
   };

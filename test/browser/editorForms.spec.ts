@@ -1,0 +1,133 @@
+import { course, expect } from "../support";
+import {
+  choose,
+  confirm,
+  draftOf,
+  field,
+  goBack,
+  group,
+  openDraft,
+  openEditor,
+  publishSwitch,
+  seedDraft,
+  test,
+  untilSaved,
+} from "../support/editor";
+import { button } from "../support/lesson";
+import { text } from "../support/screens";
+
+test("two windows keep both their edits, and a true conflict offers both texts", async ({
+  page,
+  editor,
+  secondDevice,
+}) => {
+  const draft = await seedDraft(editor);
+  await openDraft(page, editor, draft);
+  await button(page, /^I'm a student/).click();
+  const other = await secondDevice(editor);
+  await other.getByRole("tab", { name: "Editor" }).click();
+  await other.getByRole("button", { name: draft.title_en }).click();
+
+  await page.context().setOffline(true);
+  await field(page, "Traducción").fill("Yo estudio.");
+  await button(page, /^En escena/).click();
+  await field(page, "Acotación").fill("Ben se ríe.");
+  await expect(text(page, /Tus cambios siguen en este dispositivo/)).toBeVisible();
+
+  await field(other, "Título en español").fill("Otro título");
+  await button(other, /^I'm a student/).click();
+  await field(other, "Traducción").fill("Soy alumno.");
+  await untilSaved(other);
+
+  // The app is closed before the connection returns, so only the device holds its edits.
+  const address = page.url();
+  await page.goto("about:blank");
+  await page.context().setOffline(false);
+  await page.goto(address);
+  await expect(group(page, "En esta ventana")).toContainText("Yo estudio.");
+  await expect(group(page, "En la otra ventana")).toContainText("Soy alumno.");
+  await group(page, "En la otra ventana").getByRole("button").click();
+
+  await expect(field(page, "Traducción")).toHaveValue("Soy alumno.");
+  await untilSaved(page);
+  expect(await draftOf(editor)).toMatchObject({
+    title_es: "Otro título",
+    lines: [{}, { text_es: "Soy alumno.", caption_es: "Ben se ríe." }],
+  });
+});
+
+test("exercises, words, relations and the order of lines can be edited", async ({
+  page,
+  editor,
+}) => {
+  await openDraft(page, editor, await seedDraft(editor));
+  await button(page, /^Personajes /).click();
+  await button(page, /^Ana /).click();
+  await field(page, "Lo que se descubre").pressSequentially("Dibuja.\nNo come.");
+  await field(page, "Qué es Ben para Ana").fill("Vecino");
+  await goBack(page);
+  await goBack(page);
+
+  await button(page, /^I'm a student/).click();
+  await button(page, /^Palabras/).click();
+  await field(page, "Significado de student").fill("alumno");
+  await field(page, "Texto en inglés").fill("I'm a stud");
+  await field(page, "Texto en inglés").pressSequentially("ent!");
+  await button(page, /^En escena/).click();
+  await choose(page, "Cansancio");
+  await button(page, /^Ejercicios/).click();
+  await button(page, "Agregar ejercicio").click();
+  await button(page, /^Gramática Elegir/).click();
+  await field(page, "Pregunta").fill("¿Cuál es correcta?");
+  await field(page, "Respuesta correcta").fill("I'm a student");
+  await field(page, "Opción 1").fill("I'm a student");
+  await expect(text(page, "Hay dos opciones iguales.")).toBeVisible();
+  await field(page, "Opción 2").fill("I'm student");
+  await field(page, "Por qué no es la 2").fill("Falta **a**.");
+  await button(page, "Quitar la opción 1").click();
+  await button(page, "Agregar opción").click();
+  await goBack(page);
+  await goBack(page);
+
+  await button(page, "Ordenar").click();
+  await button(page, "Mover arriba: I'm a student!").click();
+  await button(page, "Listo").click();
+  await button(page, /^Hi\. Is this/).click();
+  await button(page, "Eliminar línea").click();
+  await expect(text(page, "¿Eliminar la línea 2?")).toBeVisible();
+  await confirm(page, "Eliminar línea");
+  await untilSaved(page);
+
+  expect(await draftOf(editor)).toMatchObject({
+    facts: [{ text_es: "Dibuja." }, { text_es: "No come." }],
+    relations: [{ character_id: "ana", other_id: "ben", relation_es: "Vecino" }],
+    lines: [
+      {
+        order: 1,
+        mood: "tired",
+        words: [{}, {}, { text: "student", gloss_es: "alumno" }],
+        exercises: [
+          {
+            type: "grammar",
+            choices: ["I'm a student", "I'm student"],
+            choice_feedback: [{ choice: "I'm student", feedback_es: "Falta **a**." }, {}],
+          },
+        ],
+      },
+    ],
+  });
+});
+
+test("another editor's unit is found by its words, and is read-only", async ({ page, editor }) => {
+  const [unit] = course.units;
+  await openEditor(page, editor);
+  await page.getByRole("searchbox").fill("zzzz");
+  await expect(text(page, "Sin resultados")).toBeVisible();
+  await page.getByRole("searchbox").fill("ESTA libre asien");
+  await button(page, `1. ${unit.title_en} A1 · Publicada · Solo lectura`).click();
+
+  await expect(text(page, /Es de otro editor/)).toBeVisible();
+  await expect(field(page, "Título en inglés")).not.toBeEditable();
+  await expect(publishSwitch(page)).toBeDisabled();
+  await expect(button(page, /^(Agregar línea|Eliminar unidad)$/)).toHaveCount(0);
+});
