@@ -2,8 +2,8 @@ import prettyBytes from "pretty-bytes";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { StatTiles } from "@/components/profile/StatTiles";
 import { Button, ConfirmSheet, FailureNotice, Screen, TopBar } from "@/components/ui";
+import { StatTiles } from "@/components/ui/StatTiles";
 
 import { HeldUnits } from "./HeldUnits";
 import { useSpace } from "./useSpace";

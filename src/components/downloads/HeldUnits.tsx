@@ -2,8 +2,8 @@ import prettyBytes from "pretty-bytes";
 import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
 
-import { SectionTitle } from "@/components/settings/SectionTitle";
 import { IconButton, ListCard, Row, Text } from "@/components/ui";
+import { SectionTitle } from "@/components/ui/SectionTitle";
 import type { UnitSummary } from "@/data/catalog";
 import { useEpisodeNumber } from "@/hooks/useCourse";
 import { selectUnitSummaries } from "@/state/course/selectors";

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button, Text, Touchable } from "@/components/ui";
+import { EvenRow } from "@/components/ui/EvenRow";
 import { useTone } from "@/components/ui/tones";
 import { useHasLasted } from "@/hooks/useHasLasted";
 import type { Card } from "@/rules/cards";
@@ -23,11 +24,13 @@ export function CardActions({ card, isFlipped, onFlip, onRate }: Props) {
   const hasSettled = useHasLasted(true, DOUBLE_TAP_MS);
   const intervals = intervalsOf(card.schedule);
   return (
-    <View style={[styles.actions, !hasSettled && styles.untouchable]}>
+    <View style={!hasSettled && styles.untouchable}>
       {isFlipped ? (
-        RATINGS.map((rating) => (
-          <RatingButton key={rating} rating={rating} days={intervals[rating]} onRate={onRate} />
-        ))
+        <EvenRow>
+          {RATINGS.map((rating) => (
+            <RatingButton key={rating} rating={rating} days={intervals[rating]} onRate={onRate} />
+          ))}
+        </EvenRow>
       ) : (
         <Button label={t("cards.flip")} onPress={onFlip} style={styles.action} />
       )}
@@ -53,13 +56,7 @@ function RatingButton({ rating, days, onRate }: RatingProps) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   untouchable: { pointerEvents: "none" },
-  action: { flexGrow: 1, maxWidth: "100%", minHeight: size.button + space.sm },
-  rating: {
-    minWidth: size.button + space.sm,
-    justifyContent: "center",
-    padding: space.xs,
-    borderRadius: radius.card,
-  },
+  action: { minHeight: size.button + space.sm },
+  rating: { justifyContent: "center", paddingVertical: space.xs, borderRadius: radius.card },
 });

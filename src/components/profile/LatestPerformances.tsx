@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import { PlaybackNotice } from "@/components/audio/PlaybackNotice";
 import { LinkRow } from "@/components/settings/LinkRow";
-import { SectionTitle } from "@/components/settings/SectionTitle";
 import { IconBadge, ListCard, Loading, Notice, Row } from "@/components/ui";
+import { SectionTitle } from "@/components/ui/SectionTitle";
 import { useAppSelector, useServices } from "@/state/hooks";
 import { selectHasLibrary } from "@/state/learner/selectors";
 import { selectPerformances } from "@/state/performances/selectors";

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 
 import { Screen, TopBar } from "@/components/ui";
+import { StatTiles } from "@/components/ui/StatTiles";
 import { useAppSelector } from "@/state/hooks";
 import { selectLevel, selectProgressByLine, selectStreak } from "@/state/learner/selectors";
 
 import { AccountCard } from "./AccountCard";
 import { LatestPerformances } from "./LatestPerformances";
-import { StatTiles } from "./StatTiles";
 import { Week } from "./Week";
 
 export function ProfileScreen() {

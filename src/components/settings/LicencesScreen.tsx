@@ -11,10 +11,10 @@ import {
   Screen,
   TopBar,
 } from "@/components/ui";
+import { SectionTitle } from "@/components/ui/SectionTitle";
 import { useLoaded } from "@/hooks/useLoaded";
 
 import { LibraryGroup } from "./LibraryGroup";
-import { SectionTitle } from "./SectionTitle";
 
 const loadNotices = () => import("./notices");
 

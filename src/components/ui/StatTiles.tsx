@@ -1,14 +1,17 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { Card, Text } from "@/components/ui";
 import { space } from "@/theme";
+
+import { Card } from "./Card";
+import { EvenRow } from "./EvenRow";
+import { Text } from "./Text";
 
 type Stat = { value: string | number; label: string };
 
 /** A few figures side by side. With large text they go under each other. */
 export function StatTiles({ stats }: { stats: Stat[] }) {
   return (
-    <View style={styles.tiles}>
+    <EvenRow>
       {stats.map(({ value, label }) => (
         <Card
           key={label}
@@ -17,7 +20,7 @@ export function StatTiles({ stats }: { stats: Stat[] }) {
           aria-label={`${label}: ${value}`}
           style={styles.tile}
         >
-          <Text variant="title" centered>
+          <Text variant="display" centered>
             {value}
           </Text>
           <Text variant="small" color="muted" centered>
@@ -25,11 +28,10 @@ export function StatTiles({ stats }: { stats: Stat[] }) {
           </Text>
         </Card>
       ))}
-    </View>
+    </EvenRow>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  tile: { flexGrow: 1, minWidth: "28%", maxWidth: "100%", gap: 0, paddingHorizontal: space.sm },
+  tile: { gap: 0, paddingVertical: space.md, paddingHorizontal: space.xs },
 });

@@ -1,7 +1,8 @@
 import { StyleSheet } from "react-native";
 
-import { Text } from "@/components/ui";
 import { space } from "@/theme";
+
+import { Text } from "./Text";
 
 export function SectionTitle({ children }: { children: string }) {
   return (
