@@ -19,8 +19,8 @@ teaches:
   sounds: seat/sit; e before st
 facts:
   ana: >-
-    Tiene 24 años y vino a Riverton a estudiar diseño. En su primer día confundió a un compañero
-    con el profesor.
+    Tiene 24 años y vino a Riverton a estudiar diseño. En su primer día confundió a un compañero con
+    el profesor.
   ben: >-
     Tiene 22 años y siempre anda buscando algo que perdió. Ni siquiera reconoce su propia mochila.
 relations:
@@ -34,8 +34,8 @@ lines:
     en: Hi. Is this seat free?
     es: Hola. ¿Está libre este asiento?
     grammar: >-
-      Para preguntar, empieza con **is** («está»). Sigue con la cosa, **this seat**, y deja
-      **free** para el final. Palabra por palabra: «¿Está este asiento libre?».
+      Para preguntar, empieza con **is** («está»). Sigue con la cosa, **this seat**, y deja **free**
+      para el final. Palabra por palabra: «¿Está este asiento libre?».
     pattern:
       - "**Is** | this seat | free?"
     pronunciation: >-
@@ -125,8 +125,8 @@ lines:
       - "You | **are** | the teacher."
       - "**Are** | you | the teacher?"
     pronunciation: >-
-      **Teacher** lleva la «i» larga de *seat*: «tíicher». Sube la voz al final, porque esperas un
-      sí o un no.
+      **The** empieza como la «d» suave de «nada». **Teacher** lleva la «i» larga de *seat*:
+      «tíicher». Sube el tono al final, como cuando preguntas «¿vienes?».
     chunks: [the teacher, Are you the teacher]
     words:
       - Good: bueno, buena
@@ -164,8 +164,8 @@ lines:
     en: I'm a student.
     es: Soy estudiante.
     grammar: >-
-      En español dices «soy estudiante». En inglés la ocupación lleva **a** delante, y el sujeto
-      casi nunca se omite: **I'm** es *I am*, «yo soy».
+      En español dices «soy estudiante». En inglés la ocupación lleva delante **a**, que es «un» o
+      «una». Y el «yo» no se calla: **I'm** es *I am*, «yo soy».
     pattern:
       - "I'm | **a** | student."
     pronunciation: >-
@@ -253,6 +253,7 @@ lines:
           - Hello, my name is Ana.
           - Hello, this is Ana.
           - Hello, it's Ana.
+          - Hey, my name is Ana.
         why: >-
           Para presentarte basta con **I'm** y tu nombre, sin *a*.
 
@@ -265,8 +266,8 @@ lines:
       **Hi** sirve a cualquier hora y con casi todo el mundo. **I**, «yo», se escribe siempre con
       mayúscula, también en **I'm** y aunque vaya a media frase.
     pronunciation: >-
-      La «h» de **hi** sí suena: echa el aire como para empañar un vidrio y di «ai». Termina
-      **I'm** con los labios cerrados: «aim», no «ain».
+      La «h» de **hi** sí suena: echa el aire como para empañar un vidrio y di «ai». Termina **I'm**
+      con los labios cerrados: «aim», no «ain».
     chunks: [I'm Ben, "Hi, Ana"]
     words:
       - Hi: hola
@@ -300,8 +301,8 @@ lines:
     pattern:
       - "**This** | is | my bag."
     pronunciation: >-
-      Para **bag**, abre bien la boca y di un sonido entre «a» y «e». Termina con una «g» breve,
-      sin añadirle vocal. Da fuerza a **my**, «mai»: Ana defiende lo suyo.
+      Para **bag**, abre bien la boca y di un sonido entre «a» y «e». Termina con una «g» breve, sin
+      añadirle vocal. Da fuerza a **my**, «mai»: Ana defiende lo suyo.
     chunks: [my bag, this is my bag]
     words:
       - Ben: { gloss: nombre de persona, name: true }
@@ -320,6 +321,8 @@ lines:
         answer: This is my seat.
         also:
           - This one is my seat.
+          - This is my chair.
+          - This seat is mine.
         why: >-
           **This** vale igual para «este» y para «esta».
 
@@ -329,13 +332,13 @@ lines:
     en: No, my bag is green.
     es: No, mi mochila es verde.
     grammar: >-
-      Para decir cómo es algo, sigue el orden del español: la cosa, **is** y el color. La coma
-      importa: este **no** es una respuesta a Ana; no niega lo que sigue.
+      Para decir cómo es algo, sigue el orden del español: la cosa, **is** y el color. El **no** del
+      principio solo le responde a Ana: la mochila sí es verde.
     pattern:
       - "My bag | **is** | green."
     pronunciation: >-
-      Las dos «e» de **green** suenan como la «i» larga de *seat*: «griin». Y **no** termina con
-      los labios redondos: «nou».
+      Las dos «e» de **green** suenan como la «i» larga de *seat*: «griin». Y **no** termina con los
+      labios redondos: «nou».
     chunks: [is green, my bag is green]
     words:
       - "No": "no"
@@ -364,13 +367,13 @@ lines:
     stress: [too]
     es: ¡Mi mochila también es verde!
     grammar: >-
-      En español, «también» suele ir en medio de la frase. En inglés, di primero la frase completa
-      y añade **too** al final.
+      En español, «también» suele ir en medio de la frase. En inglés, di primero la frase completa y
+      añade **too** al final.
     pattern:
       - "My bag | is | green, | **too!**"
     pronunciation: >-
-      **Too** suena «tuu». Suelta la «t» con un soplo de aire y pon ahí la fuerza de la frase: es
-      la sorpresa.
+      **Too** suena «tuu». Suelta la «t» con un soplo de aire y pon ahí la fuerza de la frase: es la
+      sorpresa.
     chunks: ["green, too", My bag is green]
     words:
       - My: mi, mis
@@ -410,7 +413,7 @@ lines:
       - "This | **is** | my bag."
       - "**Is** | this | my bag?"
     pronunciation: >-
-      Empieza **this** con la lengua entre los dientes, como la «d» suave de «nada». Sube la voz al
+      Empieza **this** con la lengua entre los dientes, como la «d» suave de «nada». Sube el tono al
       final de la pregunta: Ben ya no está seguro.
     chunks: [my bag, Is this my bag]
     words:

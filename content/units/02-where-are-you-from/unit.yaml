@@ -52,15 +52,13 @@ lines:
       - name: nombre
     exercises:
       - type: grammar
-        prompt: Quieres saber cómo se llama alguien. ¿Qué preguntas?
-        answer: What's your name?
+        prompt: ¿Cómo dices «Este es tu asiento»?
+        answer: This is your seat.
         wrong:
-          What's you name?: >-
-            **You** es «tú». Para «tu nombre» necesitas **your**.
-          What your name?: >-
-            Falta «es»: **what's**, que es *what is*.
-          What's my name?: >-
-            Así preguntas cómo te llamas tú: **my** es «mi».
+          This is you seat.: >-
+            **You** es «tú». Para «tu asiento» necesitas **your**.
+          This is my seat.: >-
+            **My** es «mi». «Tu» se dice **your**.
       - type: dictation
         answer: What's your name?
         why: >-
@@ -98,16 +96,13 @@ lines:
           «Me llamo» no se traduce palabra por palabra. Se dice **my name is**, o simplemente
           **I'm**.
       - type: grammar
-        prompt: >-
-          Ana le dice su nombre a alguien. Completa: *___ Ana.*
-        answer: My name is
+        prompt: Ana conoce a otra Ana. ¿Cómo le dice «Yo también me llamo Ana»?
+        answer: My name is Ana, too.
         wrong:
-          Me name is: >-
-            Ese «me» viene de «me llamo». En inglés es **my**, «mi».
-          I name is: >-
+          I name is Ana, too.: >-
             **I** es «yo». Para «mi nombre» necesitas **my**.
-          My name are: >-
-            El nombre es una sola cosa, así que va con **is**.
+          My name is too Ana.: >-
+            **Too**, «también», va al final de la frase.
 
   - id: list
     speaker: sam
@@ -158,7 +153,7 @@ lines:
     pattern:
       - "**Say** | it | again, | please."
     pronunciation: >-
-      Sube la voz en **sorry?** para que sea una pregunta. En **again**, la primera «a» apenas se
+      Sube el tono en **sorry?** para que sea una pregunta. En **again**, la primera «a» apenas se
       oye y la fuerza va al final: «aguén».
     chunks: ["again, please", "Say it again, please"]
     words:
@@ -194,11 +189,13 @@ lines:
           - Repeat that, please.
           - Please repeat it.
           - Please repeat that.
+          - Say it once more, please.
+          - Please say it once more.
         why: >-
           El «lo» de «dilo» es una palabra aparte: **say it**. Después va **again**.
       - type: voice_identify
         speaker: sam
-        says: Say it again, please.
+        says: Is this your seat?
         why: Es Sam, el profesor. Tiene la voz grave y acento escocés.
 
   - id: where-from
@@ -214,7 +211,7 @@ lines:
       - "Where | are you | **from?**"
     pronunciation: >-
       La «h» de **here** es solo aire, más suave que una jota. En las preguntas que empiezan con
-      **where**, baja la voz al final.
+      **where**, baja el tono al final, como si afirmaras.
     chunks: [Not here, Where are you from]
     words:
       - Not: no (para negar una frase)
@@ -239,6 +236,7 @@ lines:
         answer: Where is my seat?
         also:
           - Where's my seat?
+          - Where is my chair?
         why: >-
           Primero **where** y después **is**, como en español. No lleva *from*, porque no preguntas
           de dónde viene.
@@ -356,8 +354,8 @@ lines:
     pattern:
       - "**It's** | Reyes."
     pronunciation: >-
-      Haz sonar la «t» y la «s» de **it's**: «its». Si pierdes la «t», se oye *is*. Guarda la
-      fuerza para **Reyes**, que es la corrección.
+      Haz sonar la «t» y la «s» de **it's**: «its». Si pierdes la «t», se oye *is*. Guarda la fuerza
+      para **Reyes**, que es la corrección.
     chunks: [It's Reyes, Not Rice]
     words:
       - Not: no (para negar una frase)
@@ -380,6 +378,9 @@ lines:
           - It isn't my seat.
           - This is not my seat.
           - That is not my seat.
+          - It's not my chair.
+          - This isn't my chair.
+          - That's not my chair.
         why: >-
           Empieza con **it's**, aunque en español no haya nada delante de «es». **Not** va después.
 
@@ -395,8 +396,8 @@ lines:
     pattern:
       - "How | **do** | you | spell | it?"
     pronunciation: >-
-      **How** empieza con un soplo, como *hi*, y sigue con «au». No digas «espel»: alarga la *sss*
-      y pasa directo a la «p» de **spell**.
+      **How** empieza con un soplo, como *hi*, y sigue con «au». No digas «espel»: alarga la *sss* y
+      pasa directo a la «p» de **spell**.
     chunks: [spell it, How do you spell it]
     words:
       - Oh: ay, ah
@@ -426,11 +427,10 @@ lines:
     es: Erre, e, ye, e, ese.
     grammar: >-
       Para deletrear, di solo el nombre de cada letra. Cuidado con las vocales: la **E** inglesa se
-      llama «i», y la **I** se llama «ai». Si dices «e», pueden anotar una **A**, que se llama
-      «ei».
+      llama «i», y la **I** se llama «ai». Si dices «e», pueden anotar una **A**, que se llama «ei».
     pronunciation: >-
-      Di las cinco letras sin prisa: «ar, i, uai, i, es». La **Y** se llama «uai» y empieza con los
-      labios redondos, como *what's*.
+      Di las cinco letras sin prisa, y sin hacer vibrar la «r»: «ar, i, uai, i, es». La **Y** se
+      llama «uai» y empieza con los labios redondos, como *what's*.
     chunks: []
     words:
       - R-E-Y-E-S: { gloss: "Reyes, letra por letra", name: true }
@@ -488,6 +488,8 @@ lines:
         answer: Wait here, please.
         also:
           - Please wait here.
+          - Wait right here, please.
+          - Please wait right here.
         why: >-
           Para pedir algo, empieza por la acción, sin *you*: **wait**.
 
@@ -504,7 +506,7 @@ lines:
       - "My bag | is here. | **Right?**"
     pronunciation: >-
       Suelta aire en la «h» de **here**; sin ella dices *ear*, «oreja». En **right**, la «gh» no
-      suena: di «rait» y sube la voz.
+      suena: di «rait» y sube el tono.
     chunks: [is here, my bag is here]
     words:
       - "No": "no"
@@ -529,5 +531,6 @@ lines:
           - You're from here, aren't you?
           - You're from here, correct?
           - You're from around here, right?
+          - You're from here, no?
         why: >-
           Primero afirmas, **you're from here**, y luego pides que te lo confirmen con **right?**

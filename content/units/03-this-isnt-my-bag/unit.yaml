@@ -20,11 +20,11 @@ teaches:
   sounds: Voiced th; bag/bug
 facts:
   ana: >-
-    Vive sola en un departamento pequeño. Su primer día de clases terminó bajo la lluvia, sin
-    llaves y con ganas de hablar español.
+    Vive sola en un departamento pequeño. Su primer día de clases terminó bajo la lluvia, sin llaves
+    y con ganas de hablar español.
   daniel: >-
-    Tiene 31 años, es de Bogotá y trabaja en una editorial pequeña. Tiene un plan para todo,
-    incluso para el inglés de su vecina.
+    Tiene 31 años, es de Bogotá y trabaja en una editorial pequeña. Tiene un plan para todo, incluso
+    para el inglés de su vecina.
 relations:
   ana: { daniel: Vecino }
   daniel: { ana: Vecina }
@@ -36,8 +36,8 @@ lines:
     en: Hi, I'm Daniel, your neighbor. Are you okay?
     es: Hola, soy Daniel, tu vecino. ¿Estás bien?
     grammar: >-
-      **Are you** ya lo conoces como «¿eres?»; aquí es «¿estás?». El inglés tiene un solo verbo
-      para «ser» y «estar». **Are you okay?** se le dice a quien parece tener un problema.
+      **Are you** ya lo conoces como «¿eres?»; aquí es «¿estás?». En inglés, «ser» y «estar» se
+      dicen igual. **Are you okay?** se le dice a quien parece tener un problema.
     pattern:
       - "**Are** | you | okay?"
     pronunciation: >-
@@ -55,13 +55,14 @@ lines:
       - okay: bien
     exercises:
       - type: comprehension
-        prompt: ¿Quién es Daniel?
-        answer: Alguien que vive al lado de Ana.
+        prompt: ¿Qué quiere saber Daniel?
+        answer: Si a Ana le pasa algo.
         wrong:
-          Alguien que estudia con Ana.: >-
-            No dice *student*. Dice **your neighbor**: tu vecino.
-          Alguien que le da clases a Ana.: >-
-            No dice *teacher*. Dice **your neighbor**: tu vecino.
+          Si Ana es su vecina.: >-
+            Eso no lo pregunta: **your neighbor** es su forma de presentarse. La pregunta es **are
+            you okay?**
+          Si Ana es estudiante.: >-
+            No dice *student*. Pregunta **are you okay?**, «¿estás bien?».
       - type: translation
         prompt: ¿Estás bien?
         answer: Are you okay?
@@ -89,8 +90,8 @@ lines:
       - "Where | is | my key?"
       - "Where | **are** | my keys?"
     pronunciation: >-
-      **Keys** no suena «keis», sino «kiis», con la «i» larga de *seat*. Haz que la «s» final zumbe
-      un poco.
+      **Keys** no suena «keis», sino «kiis», con la «i» larga de *seat*. La «s» final zumba como una
+      abeja: tócate la garganta y siente cómo vibra.
     chunks: [my keys, Where are my keys]
     words:
       - "No": "no"
@@ -162,8 +163,8 @@ lines:
     en: No keys. And these aren't my books!
     es: No hay llaves. ¡Y estos no son mis libros!
     grammar: >-
-      **These** es el plural de *this*: «estos» o «estas». **Aren't** es *are not*. Delante de una
-      cosa, **no** dice que no hay ninguna: **no keys**.
+      **These** es el plural de *this*: «estos» o «estas». **Aren't** es *are not*. La palabra
+      **no**, delante de una cosa, significa «ninguna»: **no keys**.
     pattern:
       - "This | is | my book."
       - "**These** | **aren't** | my books."
@@ -253,8 +254,8 @@ lines:
       - "This | **isn't** | my bag."
       - "It's | **his** | bag."
     pronunciation: >-
-      Baja bien la mandíbula y alarga la vocal de **bag**, entre «a» y «e». Con una «a» corta se
-      oye *bug*: «¡este no es mi bicho!».
+      Baja bien la mandíbula y alarga la vocal de **bag**, entre «a» y «e». Con una «a» corta se oye
+      *bug*: «¡este no es mi bicho!».
     chunks: [It's his bag, This isn't my bag]
     words:
       - Ben: { gloss: nombre de persona, name: true }
@@ -315,8 +316,8 @@ lines:
     stress: [phone, too]
     es: ¿Su número de teléfono también está en el cuaderno?
     grammar: >-
-      «Número de teléfono» se dice al revés y sin «de»: **phone number**. La última palabra dice
-      qué es, un número; la primera dice de qué tipo.
+      «Número de teléfono» se dice al revés y sin «de»: **phone number**. La última palabra dice qué
+      es, un número; la primera dice de qué tipo.
     pattern:
       - "his | **phone** | number"
     pronunciation: >-
@@ -349,6 +350,8 @@ lines:
           - What's your cell phone number?
           - What's your cell number?
           - What's your number?
+          - What's your cellphone number?
+          - What's your mobile number?
         why: >-
           Empieza igual que *What's your name?* y termina con **phone number**.
 
@@ -397,8 +400,8 @@ lines:
     en: Call him. Your other key is in my kitchen.
     es: Llámalo. Tu otra llave está en mi cocina.
     grammar: >-
-      El «lo» de «llámalo» es **him**, porque hablas de un hombre. Para una cosa sería *it*, como
-      en *say it*. No lo confundas con *his*, que dice de quién es algo.
+      El «lo» de «llámalo» es **him**, porque hablas de un hombre. Para una cosa sería *it*, como en
+      *say it*. No lo confundas con *his*, que dice de quién es algo.
     pattern:
       - "Call | **him.**"
       - "Say | **it.**"
@@ -444,7 +447,7 @@ lines:
       «Gracias» son dos palabras: **thank you**, algo así como «te agradezco». Los idiomas se
       escriben siempre con mayúscula en inglés: **Spanish**.
     pronunciation: >-
-      En **thank**, pon la lengua entre los dientes y solo sopla, sin voz. **Spanish** empieza con
+      En **thank**, pon la lengua entre los dientes y deja salir solo aire. **Spanish** empieza con
       *sss*, como *student*: no digas «espanish».
     chunks: ["Spanish, please", Are you from Colombia, Thank you]
     words:
@@ -515,6 +518,7 @@ lines:
         answer: Ana is with me.
         also:
           - Ana's with me.
+          - Ana is here with me.
         why: >-
           «Conmigo» se dice con dos palabras: **with me**.
 
@@ -530,8 +534,8 @@ lines:
     pattern:
       - "**What's** | **in** | this notebook?"
     pronunciation: >-
-      Une **what's in** como si fuera una palabra: «uátsin». Empieza **only** con «ou», cerrando
-      los labios poco a poco: «óunli».
+      Une **what's in** como si fuera una palabra: «uátsin». Empieza **only** con «ou», cerrando los
+      labios poco a poco: «óunli».
     chunks: [what's in this notebook, "Okay, only English"]
     words:
       - Okay: bien

@@ -10,9 +10,9 @@ title_en: Do you have my keys?
 title_es: ¿Tienes mis llaves?
 premise: La primera llamada de Ana en inglés, casi a medianoche.
 recap: >-
-  Ana llegó a su puerta con la mochila de Ben. Su vecino Daniel le dio una llave de repuesto, con
-  la condición de hablar solo inglés. En la mochila había un cuaderno, y en el cuaderno, un número
-  de teléfono.
+  Ana llegó a su puerta con la mochila de Ben. Su vecino Daniel le dio una llave de repuesto, con la
+  condición de hablar solo inglés. En la mochila había un cuaderno, y en el cuaderno, un número de
+  teléfono.
 teaser: Mañana a las nueve, en el café de la esquina. Invita Ben. ¿Qué podría salir mal?
 can_do: Ya puedes hacer una llamada, preguntar si alguien tiene algo y acordar una hora.
 teaches:
@@ -29,13 +29,13 @@ lines:
     en: Hello, Ben? This is Ana, from class.
     es: ¿Hola, Ben? Soy Ana, de la clase.
     grammar: >-
-      Por teléfono, lo normal no es presentarse con *I'm*, sino con **this is** y tu nombre. Es
-      como «habla Ana». **Hello** sirve para saludar y también para contestar una llamada.
+      Por teléfono, lo normal no es presentarse con *I'm*, sino con **this is** y tu nombre. Es como
+      «habla Ana». **Hello** sirve para saludar y también para contestar una llamada.
     pattern:
       - "**This is** | Ana."
     pronunciation: >-
-      **Hello** empieza con un soplo y lleva la fuerza al final: «jelóu», con una jota muy suave.
-      En **this is**, la primera «s» silba y la segunda zumba.
+      **Hello** empieza con un soplo y lleva la fuerza al final: «jelóu», con una jota muy suave. En
+      **this is**, la primera «s» silba y la segunda zumba.
     chunks: [from class, "This is Ana, from class"]
     words:
       - Hello: hola
@@ -101,14 +101,15 @@ lines:
     en: I have your bag. Do you have my keys?
     es: Tengo tu mochila. ¿Tú tienes mis llaves?
     grammar: >-
-      Para preguntar, *is* y *are* saltan al principio. **Have**, como casi todos los verbos, se
-      queda en su lugar y pide ayuda a **do**, que no se traduce: solo abre la pregunta.
+      **Have**, «tener», es un verbo: una palabra como «decir» o «esperar». Al preguntar, *is* y
+      *are* saltan al principio, pero casi todos los demás verbos se quedan en su lugar. La pregunta
+      la abre **do**, que no se traduce.
     pattern:
       - "You | have | my keys."
       - "**Do** | you | have | my keys?"
     pronunciation: >-
       **Have** empieza con un soplo y termina en «v», con los dientes sobre el labio. La «e» no
-      suena. Sube la voz en **keys**.
+      suena. Sube el tono en **keys**.
     chunks: [Do you have my keys, I have your bag]
     words:
       - I: yo
@@ -171,8 +172,8 @@ lines:
       - "No, | I | **don't.**"
       - "Yes, | I | **do.**"
     pronunciation: >-
-      Se escriben parecido, pero cambian de vocal: **do** suena «duu» y **don't** suena «dount».
-      Pon la fuerza en esas dos palabras.
+      Se escriben parecido, pero cambian de vocal: **do** suena «duu» y **don't** suena «dount». Pon
+      la fuerza en esas dos palabras.
     chunks: ["Yes, I do", "No, I don't"]
     words:
       - "No": "no"
@@ -207,8 +208,8 @@ lines:
     en: You have my money, too. I need it!
     es: También tienes mi dinero. ¡Lo necesito!
     grammar: >-
-      En «lo necesito», el «lo» va antes del verbo. En inglés va después: **I need it**. El orden
-      es quién, qué hace y qué cosa.
+      En «lo necesito», el «lo» va antes del verbo. En inglés va después: **I need it**. El orden es
+      quién, qué hace y qué cosa.
     pattern:
       - "I | need | **it.**"
     pronunciation: >-
@@ -248,8 +249,8 @@ lines:
     en: I'm so sorry! Do you know the corner cafe?
     es: ¡Lo siento mucho! ¿Conoces el café de la esquina?
     grammar: >-
-      **Know** vale por «conocer» y por «saber». **The corner cafe** se arma como *phone number*:
-      al final va lo que es, un café, y delante, cuál. **So** hace más sentida la disculpa.
+      **Know** vale por «conocer» y por «saber». **The corner cafe** se arma como *phone number*: al
+      final va lo que es, un café, y delante, cuál. **So** hace más sentida la disculpa.
     pattern:
       - "the | **corner** | cafe"
     pronunciation: >-
@@ -332,6 +333,10 @@ lines:
           - What time is the class at?
           - What time is class at?
           - What time's the class?
+          - What time does the class start?
+          - What time does class start?
+          - When does the class start?
+          - When does class start?
         why: >-
           Empieza con **what time** y sigue con **is**.
 
@@ -347,8 +352,8 @@ lines:
     pattern:
       - "**At** | nine | o'clock."
     pronunciation: >-
-      **Coffee**, la bebida, lleva la fuerza al principio: «kófi». Así no se confunde con *cafe*,
-      el lugar, que suena «kaféi».
+      **Coffee**, la bebida, lleva la fuerza al principio: «kófi». Así no se confunde con *cafe*, el
+      lugar, que suena «kaféi».
     chunks: [The coffee is on me, At nine o'clock]
     words:
       - At: a la, a las (con la hora)
@@ -394,8 +399,8 @@ lines:
       - "**See you** | tomorrow."
       - "**See you** | at nine."
     pronunciation: >-
-      **Great** no lleva la «i» de *seat*: suena «greit». **Night** rima con *right*: «nait».
-      Cierra las dos con la «t».
+      **Great** no lleva la «i» de *seat*: suena «greit». **Night** rima con *right*: «nait». Cierra
+      las dos con la «t».
     chunks: [Good night, See you tomorrow]
     words:
       - Great: genial
@@ -435,6 +440,10 @@ lines:
           - Let's meet at five.
           - Let's meet at five o'clock.
           - Let's meet at 5.
+          - We'll meet at five.
+          - We'll meet at five o'clock.
+          - We'll see each other at five.
+          - We'll see each other at five o'clock.
         why: >-
           «Nos vemos» es **see you**, y la hora lleva **at**.
 
@@ -470,9 +479,9 @@ lines:
           Not call tomorrow.: >-
             **Not** solo no basta. Necesita *do*: **don't**.
       - type: dictation
-        answer: Please don't read my notebook.
+        answer: Don't read my notebook.
         why: >-
-          La «i» larga de **please** y de **read** se escribe «ea». **Don't** lleva apóstrofo.
+          **Don't** lleva apóstrofo, y la «i» larga de **read** se escribe «ea».
 
   - id: songs
     speaker: ana
@@ -515,8 +524,7 @@ lines:
           Porque quiere irse a dormir.: >-
             No habla de la hora. Dice *I love your songs*: ya vio lo que hay en el cuaderno.
           Porque prefiere verlo antes de las nueve.: >-
-            La hora ya la aceptó. Lo que llega tarde es el ruego de Ben: ella ya leyó sus
-            canciones.
+            La hora ya la aceptó. Lo que llega tarde es el ruego de Ben: ella ya leyó sus canciones.
 
   - id: what-songs
     speaker: ben
@@ -552,6 +560,8 @@ lines:
           - I do not have your phone number.
           - I haven't got your number.
           - I haven't got your phone number.
+          - I don't have your telephone number.
+          - I don't have your cell number.
         why: >-
           Primero **I**, luego **don't** y después el verbo.
       - type: grammar
