@@ -14,8 +14,7 @@ recap: >-
   café de la esquina, y además invitar. Le rogó que no leyera su cuaderno de canciones, pero ya era
   tarde.
 teaser: >-
-  Ana dibuja en una servilleta para pasar el rato. No sabe que alguien mira por encima de su
-  hombro.
+  Ana dibuja en una servilleta para pasar el rato. No sabe que alguien mira por encima de su hombro.
 can_do: Ya puedes pedir en un café, preguntar cuánto es y entender el precio.
 teaches:
   language: Ordering; a, an; how much; prices; 11 to 100; some, any
@@ -55,6 +54,10 @@ lines:
       - you: tú, usted
       - like: gustar
     exercises:
+      - type: dictation
+        answer: What would you like?
+        why: >-
+          **Would** lleva una «l» que no suena, y **like**, una «e» final que tampoco.
       - type: vocabulary
         prompt: >-
           En un café te dicen *What would you like?* ¿Qué respondes?
@@ -63,10 +66,6 @@ lines:
           Yes, please.: >-
             No es una pregunta de sí o no. **What** te pide que digas qué quieres.
           Great, thank you.: No te preguntan cómo estás, sino qué te gustaría pedir.
-      - type: dictation
-        answer: What would you like?
-        why: >-
-          **Would** lleva una «l» que no suena, y **like**, una «e» final que tampoco.
 
   - id: large
     speaker: ana
@@ -80,8 +79,8 @@ lines:
       - "a | **large** | coffee"
       - "**an** | orange | juice"
     pronunciation: >-
-      La «j» de **juice** es como una «ch» con voz, parecida a la «y» fuerte de «cónyuge»: «dyuus».
-      Con ese mismo sonido terminan **large** y **orange**.
+      La «j» de **juice** no es una jota. Pon la lengua como para decir «ch» y haz vibrar la
+      garganta: «dyuus». Con ese mismo sonido terminan **large** y **orange**.
     chunks: [an orange juice, "A large coffee, please"]
     words:
       - A: un, una
@@ -121,6 +120,7 @@ lines:
           - Please, a big juice.
           - Please, one large juice.
           - Please, one big juice.
+          - I'd like a large juice, please.
         why: >-
           El tamaño va antes de la bebida: **a large juice**.
 
@@ -130,8 +130,8 @@ lines:
     en: Do you want anything to eat? Some cake?
     es: ¿Quieres algo de comer? ¿Un poco de pastel?
     grammar: >-
-      En una pregunta, **anything** es «algo», y «de comer» se dice **to eat**. **Some** es «un
-      poco de»: sirve para ofrecer o pedir sin decir cuánto.
+      En una pregunta, **anything** es «algo», y «de comer» se dice **to eat**. **Some** es «un poco
+      de»: sirve para ofrecer o pedir sin decir cuánto.
     pattern:
       - "anything | **to** | eat"
       - "**some** | cake"
@@ -171,6 +171,7 @@ lines:
           - Would you like a bit of coffee?
           - Would you like a little bit of coffee?
           - Would you like any coffee?
+          - Want some coffee?
         why: >-
           «Un poco de» cabe en una palabra: **some**.
 
@@ -180,8 +181,8 @@ lines:
     en: Yes, I'm very hungry. How much is it?
     es: Sí, tengo mucha hambre. ¿Cuánto es?
     grammar: >-
-      En inglés el hambre no se tiene: se está hambriento. Por eso va con **I'm** y no con *I
-      have*. Para preguntar un precio, di **how much is it?**
+      En inglés el hambre no se tiene: se está hambriento. Por eso va con **I'm** y no con *I have*.
+      Para preguntar un precio, di **how much is it?**
     pattern:
       - "**I'm** | very | hungry."
       - "**How much** | is | it?"
@@ -213,6 +214,9 @@ lines:
         also:
           - How much does the cake cost?
           - How much for the cake?
+          - How much is it for the cake?
+          - What does the cake cost?
+          - What's the price of the cake?
         why: >-
           Para un precio basta con **how much is** y la cosa.
 
@@ -228,8 +232,8 @@ lines:
     pattern:
       - "twelve dollars | **and** | fifty cents"
     pronunciation: >-
-      Pon la fuerza al principio de **fifty**: «fífti». Si la pones al final, se parece a
-      *fifteen*, 15. **Twelve** es una sola sílaba y acaba en «v»: «tuelv».
+      Pon la fuerza al principio de **fifty**: «fífti». Si la pones al final, se parece a *fifteen*,
+      15. **Twelve** es una sola sílaba y acaba en «v»: «tuelv».
     chunks: [fifty cents, twelve dollars and fifty cents]
     words:
       - That's: ese es, esa es, eso es
@@ -249,7 +253,7 @@ lines:
             Veinte es *twenty*. Grace dice **twelve**, doce.
       - type: voice_identify
         speaker: grace
-        says: The coffee is four dollars.
+        says: I love orange juice.
         why: Es Grace. Su voz es más grave que la de Ana.
 
   - id: minute
@@ -297,9 +301,9 @@ lines:
     en: It's nine forty. Where's your friend?
     es: Son las nueve y cuarenta. ¿Dónde está tu amigo?
     grammar: >-
-      Para dar la hora, di **it's**, la hora y los minutos, sin «las» ni «y». Las decenas acaban en
-      *-ty*: *twenty*, *thirty*, **forty**, *fifty*, *sixty*, *seventy*, *eighty*, *ninety*. Cien
-      es *one hundred*.
+      Para dar la hora, di **it's**, la hora y los minutos, sin «las» ni «y». Del 20 al 90, de diez
+      en diez, los números acaban en *-ty*: *twenty*, *thirty*, **forty**, *fifty*, *sixty*,
+      *seventy*, *eighty*, *ninety*. Cien es *one hundred*.
     pattern:
       - "**It's** | nine | forty."
     pronunciation: >-
@@ -339,8 +343,8 @@ lines:
     en: I don't know. And I don't have any money.
     es: No sé. Y no tengo nada de dinero.
     grammar: >-
-      Al afirmar se usa *some*: *I have some money*. Al negar cambia a **any**, «nada de». En
-      inglés se niega una sola vez: después de **don't**, no digas *no money*.
+      Al afirmar se usa *some*: *I have some money*. Al negar cambia a **any**, «nada de». En inglés
+      se niega una sola vez: después de **don't**, no digas *no money*.
     pattern:
       - "I | have | some | money."
       - "I | **don't** | have | **any** | money."
@@ -401,6 +405,7 @@ lines:
           - I have no coffee at all.
           - I don't have coffee.
           - I don't have coffee at all.
+          - I've got no coffee.
         why: >-
           Niega con **don't** y pon **any** delante de la cosa.
 
@@ -412,13 +417,13 @@ lines:
     stress: [know]
     es: Espera, yo conozco esa mochila. ¿Tu amigo es Ben?
     grammar: >-
-      **That** puede ir solo, como en *Is that your bag?*, o justo delante de la cosa: **that
-      bag**, «esa mochila». **Friend** no cambia: vale por «amigo» y por «amiga».
+      **That** puede ir solo, como en *Is that your bag?*, o justo delante de la cosa: **that bag**,
+      «esa mochila». **Friend** no cambia: vale por «amigo» y por «amiga».
     pattern:
       - "I know | **that** | bag."
     pronunciation: >-
       En **that bag**, frena el aire con la lengua en la «t» y pasa directo a la «b», sin meter una
-      vocal. Sube la voz en **Ben**.
+      vocal. Sube el tono en **Ben**.
     chunks: [Is your friend Ben, I know that bag]
     words:
       - Wait: esperar
@@ -484,7 +489,7 @@ lines:
             **It** es para cosas. Para un hombre, **him**.
       - type: voice_identify
         speaker: ana
-        says: Just a minute, please.
+        says: The coffee is very good.
         why: Es Ana. Su voz es más aguda que la de Grace.
 
   - id: dont-worry
@@ -499,8 +504,8 @@ lines:
     pattern:
       - "He's | **always** | late."
     pronunciation: >-
-      La «o» de **worry** no suena «o». Empieza con los labios redondos y pasa casi directo a la
-      «r» inglesa: «uéri». **Always** lleva la fuerza al principio: «ólueis».
+      La «o» de **worry** no suena «o». Empieza con los labios redondos y pasa casi directo a la «r»
+      inglesa: «uéri». **Always** lleva la fuerza al principio: «ólueis».
     chunks: [Eat your cake, he's always late, Don't worry]
     words:
       - Don't: no (delante de un verbo)

@@ -10,8 +10,8 @@ title_en: Can you start tomorrow?
 title_es: ¿Puedes empezar mañana?
 premise: Dos mochilas, una cuenta pendiente y una servilleta.
 recap: >-
-  Ben iba a invitar el desayuno, pero no apareció, y Ana no tenía con qué pagar. Grace, la dueña
-  del café, le dijo que comiera tranquila. Ana le pidió un bolígrafo.
+  Ben iba a invitar el desayuno, pero no apareció, y Ana no tenía con qué pagar. Grace, la dueña del
+  café, le dijo que comiera tranquila. Ana le pidió un bolígrafo.
 teaser: >-
   Hay un cliente que viene todos los días y siempre pide lo mismo. Ana nota algo raro en su taza.
 can_do: Ya puedes decir qué sabes hacer y qué días y a qué hora puedes trabajar.
@@ -120,6 +120,7 @@ lines:
           - Could you call right now?
           - Could you phone now?
           - Could you phone right now?
+          - Now can you call?
         why: >-
           Primero **can**, luego **you** y después el verbo, sin nada más.
 
@@ -156,8 +157,7 @@ lines:
         answer: En la mochila que tenía Ana.
         wrong:
           En la mochila que traía Ben.: >-
-            Esa era la de Ana. Ben señala **that bag**, la suya, que estuvo con ella todo el
-            tiempo.
+            Esa era la de Ana. Ben señala **that bag**, la suya, que estuvo con ella todo el tiempo.
           En el cuaderno de canciones.: >-
             No dice *notebook*. Dice **in that bag**: en esa mochila.
       - type: grammar
@@ -308,7 +308,7 @@ lines:
             **Draw** es «dibujar». Preparar algo es **make**.
       - type: voice_identify
         speaker: grace
-        says: Can you speak English?
+        says: It's a beautiful morning.
         why: Es Grace. Su voz es más grave que la de Ana y más aguda que la de Ben.
 
   - id: job
@@ -318,13 +318,13 @@ lines:
     en: Come on, Ana, say yes! It's a job!
     es: ¡Vamos, Ana, di que sí! ¡Es un trabajo!
     grammar: >-
-      **Come** es «venir», pero **come on** sirve para animar: «¡vamos!». En **say yes** no hay
-      nada que traduzca el «que» de «di que sí».
+      **Come** es «venir», pero **come on** sirve para animar: «¡vamos!». En **say yes** no hay nada
+      que traduzca el «que» de «di que sí».
     pattern:
       - "**Say** | yes!"
     pronunciation: >-
-      Distingue los dos comienzos. En **yes**, la lengua no toca el paladar: «ies». En **job** sí
-      lo toca, y al final se cierran los labios: «dyab».
+      Distingue los dos comienzos. En **yes**, la lengua no toca el paladar: «ies». En **job** sí lo
+      toca, y al final se cierran los labios: «dyab».
     chunks: [It's a job, "Come on, Ana, say yes"]
     words:
       - Come: venir
@@ -363,8 +363,8 @@ lines:
     pattern:
       - "I need help | **in** | the morning."
     pronunciation: >-
-      Los nombres de los días llevan la fuerza al principio: **Monday** suena «mándei» y
-      **Friday**, «fráidei». En **help**, sopla la «h» y cierra los labios en la «p».
+      Los nombres de los días llevan la fuerza al principio: **Monday** suena «mándei» y **Friday**,
+      «fráidei». En **help**, sopla la «h» y cierra los labios en la «p».
     chunks: [Monday to Friday, I need help in the morning]
     words:
       - I: yo
@@ -404,13 +404,13 @@ lines:
     en: I can't work on Mondays. I have class.
     es: No puedo trabajar los lunes. Tengo clase.
     grammar: >-
-      Con los días no va *the*, sino **on**. *On Monday* es «el lunes»; con «s», **on Mondays**,
-      son todos los lunes. **Work** es «trabajar», y *a job*, el empleo.
+      Con los días no va *the*, sino **on**. *On Monday* es «el lunes»; con «s», **on Mondays**, son
+      todos los lunes. **Work** es «trabajar», y *a job*, el empleo.
     pattern:
       - "I can't work | **on** | Mondays."
     pronunciation: >-
-      Marca bien **can't**, o entenderán que sí puedes. La «o» de **work** no suena «o»: pasa de
-      los labios redondos a la «r» inglesa, como en *worry*: «uerk».
+      Marca bien **can't**, o entenderán que sí puedes. La «o» de **work** no suena «o»: pasa de los
+      labios redondos a la «r» inglesa, como en *worry*: «uerk».
     chunks: [I have class, I can't work on Mondays]
     words:
       - I: yo
@@ -434,8 +434,8 @@ lines:
       - type: dictation
         answer: I can't work on Mondays.
         why: >-
-          Esa palabra dicha con fuerza es **can't**, con apóstrofo. **Mondays** lleva «s»: todos
-          los lunes.
+          Esa palabra dicha con fuerza es **can't**, con apóstrofo. **Mondays** lleva «s»: todos los
+          lunes.
 
   - id: start
     speaker: grace
@@ -443,13 +443,13 @@ lines:
     en: No problem. Can you start tomorrow at six?
     es: No hay problema. ¿Puedes empezar mañana a las seis?
     grammar: >-
-      Ya tienes las tres formas de decir cuándo: **at** con la hora, *on* con el día e *in* con
-      *the morning*. **Tomorrow** va solo, sin ninguna de ellas.
+      Ya tienes las tres formas de decir cuándo: **at** con la hora, *on* con el día e *in* con *the
+      morning*. **Tomorrow** va solo, sin ninguna de ellas.
     pattern:
       - "Can you start | tomorrow | **at** | six?"
     pronunciation: >-
-      No digas «estart»: alarga la *sss* de **start** justo después de **you**. **Problem** lleva
-      la fuerza al principio, no como «problema»: «práblem».
+      No digas «estart»: alarga la *sss* de **start** justo después de **you**. **Problem** lleva la
+      fuerza al principio, no como «problema»: «práblem».
     chunks: [tomorrow at six, Can you start tomorrow at six]
     words:
       - "No": ningún, nada de
@@ -472,6 +472,7 @@ lines:
           - On Monday I can begin.
           - Monday I can start.
           - Monday I can begin.
+          - I can start this Monday.
         why: >-
           Después de **can** va el verbo solo, y «el lunes» es **on Monday**.
       - type: comprehension
@@ -561,6 +562,8 @@ lines:
           - Our neighbour is by the door.
           - Our neighbor's at the door.
           - Our neighbour's at the door.
+          - Our neighbor is at the front door.
+          - Our neighbor is in the doorway.
         why: >-
           «Nuestro» es **our**, y quien espera junto a la puerta está **at the door**.
       - type: grammar

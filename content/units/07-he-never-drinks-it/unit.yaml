@@ -26,8 +26,8 @@ facts:
     Su madre la llama todas las noches desde Puebla. En el café no se le escapa nada, y menos una
     sonrisa.
   grace: >-
-    Tiene una hija de 36 años que vive en Riverton y no viene a verla. Cada mañana le quita el
-    polvo a su foto.
+    Tiene una hija de 36 años que vive en Riverton y no viene a verla. Cada mañana le quita el polvo
+    a su foto.
 relations:
   grace: { sam: Cliente más fiel }
   sam: { grace: Amiga del café }
@@ -225,8 +225,8 @@ lines:
     en: Oh, he smiles at everyone. Make the coffee, Ana.
     es: Ay, él le sonríe a todo el mundo. Haz el café, Ana.
     grammar: >-
-      Igual que *look*, *smile* usa **at** para decir hacia quién. **Everyone** es «todo el mundo»
-      y se usa para personas; para cosas ya conoces *everything*.
+      Igual que *look*, *smile* usa **at** para decir hacia quién. **Everyone** es «todo el mundo» y
+      se usa para personas; para cosas ya conoces *everything*.
     pattern:
       - "He smiles | **at** | everyone."
     pronunciation: >-
@@ -250,13 +250,12 @@ lines:
         answer: everyone
         wrong:
           everything: >-
-            **Everything** es para cosas: dirías que Grace lo sabe todo. Para personas,
-            **everyone**.
+            **Everything** es para cosas: dirías que Grace lo sabe todo. Para personas, **everyone**.
           every: >-
             **Every** es «cada» y no puede ir solo. «Todo el mundo» es **everyone**.
       - type: voice_identify
         speaker: grace
-        says: Bring the tea, please.
+        says: I know his name.
         why: Es Grace. Su voz es más grave que la de Ana.
 
   - id: photo
@@ -295,13 +294,15 @@ lines:
           «¿Quién es?» se dice **who's**, que es *who is*.
       - type: vocabulary
         prompt: >-
-          Te responden *That's my friend*. Completa la pregunta: *___ that in the photo?*
-        answer: Who's
+          Completa «el profesor de la foto»: *the teacher ___ the photo*.
+        answer: in
         wrong:
-          Where's: >-
-            **Where's** pregunta por un lugar, y te respondieron con una persona.
-          When's: >-
-            **When** es «cuándo». Por una persona se pregunta con **who's**.
+          "on": >-
+            **On** sería encima del papel. Quien sale en una foto está dentro de ella: **in the
+            photo**.
+          at: >-
+            **At** marca un lugar, como en *at the door*. Quien sale en una foto está **in the
+            photo**.
 
   - id: daughter
     speaker: grace
@@ -309,8 +310,9 @@ lines:
     en: That's my daughter. She's thirty-six years old now.
     es: Esa es mi hija. Ahora tiene treinta y seis años.
     grammar: >-
-      La edad, como el hambre, no va con *have*. **She's** es *she is*, «ella es», y sigue el
-      número con **years old**. Puedes quitar esas dos palabras, pero no solo **old**.
+      La edad, como el hambre, no va con *have*. **She's** es *she is*, «ella es», y sigue el número
+      con **years old**. También vale el número a secas, pero si dices **years**, di también
+      **old**.
     pattern:
       - "**She's** | thirty-six | years old."
     pronunciation: >-
@@ -339,13 +341,9 @@ lines:
         prompt: Mi hija tiene seis años.
         answer: My daughter is six years old.
         also:
-          - My daughter is six .
-          - My daughter is 6 years old.
-          - My daughter is 6 .
+          - My daughter is six.
           - My daughter's six years old.
-          - My daughter's six .
-          - My daughter's 6 years old.
-          - My daughter's 6 .
+          - My daughter's six.
         why: >-
           La edad va con **is**, no con *have*.
 

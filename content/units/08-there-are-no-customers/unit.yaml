@@ -39,8 +39,8 @@ lines:
       - "Are | you | sad?"
       - "**Why** | are | you | sad?"
     pronunciation: >-
-      **Why** suena igual que la letra *Y*: «uai». **Sad** lleva la vocal abierta de *bag* y una
-      «d» firme, con la lengua detrás de los dientes.
+      **Why** suena igual que la letra *Y*: «uai». **Sad** lleva la vocal abierta de *bag* y una «d»
+      firme, con la lengua detrás de los dientes.
     chunks: [so sad, Why are you so sad]
     words:
       - Hi: hola
@@ -61,7 +61,7 @@ lines:
             **Are** no necesita *do*. Basta con ponerlo delante de **you**.
       - type: voice_identify
         speaker: ben
-        says: Why is the coffee cold?
+        says: It's very cold in here.
         why: Es Ben. Su voz es más grave que la de Ana.
 
   - id: chairs
@@ -184,8 +184,8 @@ lines:
     en: We need more. The cafe closes in a month.
     es: Necesitamos más. El café cierra dentro de un mes.
     grammar: >-
-      **We** es «nosotros» o «nosotras», y con él el verbo no cambia. El café es *it*, y su verbo
-      lleva «s», igual que con *he* y *she*: **closes**.
+      **We** es «nosotros» o «nosotras», y su verbo va sin «s». El café es *it*, y su verbo lleva
+      «s», igual que con *he* y *she*: **closes**.
     pattern:
       - "**We** | need | more."
       - "The cafe | **closes.**"
@@ -223,7 +223,8 @@ lines:
       - type: translation
         prompt: Necesitamos más tiempo.
         answer: We need more time.
-        also: []
+        also:
+          - We need some more time.
         why: >-
           «Necesitamos» son dos palabras: **we need**.
 
@@ -306,6 +307,7 @@ lines:
           - Let's get started tomorrow.
           - Let us start tomorrow.
           - Let us begin tomorrow.
+          - Tomorrow let's start.
         why: >-
           Para proponer algo, di **let's** y el verbo.
 
@@ -315,13 +317,13 @@ lines:
     en: With my songs? With people? No, I can't.
     es: ¿Con mis canciones? ¿Con gente? No, no puedo.
     grammar: >-
-      «La gente» es singular en español, pero **people** es plural, como «personas». No lleva «s»,
-      y va con *are*: *there are people*.
+      «La gente» es singular en español, pero **people** es plural, como «personas». No lleva «s», y
+      va con *are*: *there are people*.
     pattern:
       - "There | **are** | people."
     pronunciation: >-
-      La «o» de **people** no suena, y entre la «p» y la «l» apenas hay vocal: «píipl». Sube la voz
-      en las dos preguntas y bájala en **can't**.
+      La «o» de **people** no suena, y entre la «p» y la «l» apenas hay vocal: «píipl». Sube el tono
+      en las dos preguntas y bájalo en **can't**.
     chunks: ["No, I can't", With people, With my songs]
     words:
       - With: con
@@ -357,8 +359,8 @@ lines:
     en: Why not? Are you shy? She needs you!
     es: ¿Por qué no? ¿Eres tímido? ¡Ella te necesita!
     grammar: >-
-      «¿Por qué no?» se dice **why not?**, con **not** y no con *no*. El «te» de «te necesita» es
-      el mismo **you** de siempre, pero después del verbo.
+      «¿Por qué no?» se dice **why not?**, con **not** y no con *no*. El «te» de «te necesita» es el
+      mismo **you** de siempre, pero después del verbo.
     pattern:
       - "She | needs | **you!**"
     pronunciation: >-
@@ -428,7 +430,7 @@ lines:
             **But** marca un contraste: la música sí es buena, pero la letra no.
       - type: vocabulary
         prompt: >-
-          Completa «Como porque tengo hambre»: *I eat ___ I'm hungry.*
+          Completa «Yo como porque tengo hambre»: *I eat ___ I'm hungry.*
         answer: because
         wrong:
           why: >-
@@ -531,8 +533,8 @@ lines:
     pattern:
       - "Where | **can** | we | make | posters?"
     pronunciation: >-
-      **Saturday** lleva la fuerza al principio, y la sílaba de en medio casi se pierde:
-      «sárerdei». **Eight** rima con *late*: «eit».
+      **Saturday** lleva la fuerza al principio, y la sílaba de en medio casi se pierde: «sárerdei».
+      **Eight** rima con *late*: «eit».
     chunks: [make posters, where can we make posters, Saturday at eight]
     words:
       - Saturday: sábado
@@ -553,6 +555,8 @@ lines:
           - The concert is this Saturday.
           - The concert's on Saturday.
           - The concert's Saturday.
+          - The concert will be on Saturday.
+          - The concert will be Saturday.
         why: >-
           «El sábado» es **on Saturday**, sin *the*.
       - type: grammar
