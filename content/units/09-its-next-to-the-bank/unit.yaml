@@ -77,8 +77,7 @@ lines:
       - "There's | a printer | in my office."
       - "There's | **one** | in my office."
     pronunciation: >-
-      **Office** tiene solo dos sílabas, con la fuerza en la primera: «á-fis». La *e* final no
-      suena.
+      **Office** tiene solo dos sílabas, con la fuerza en la primera: «á-fis». La *e* final no suena.
     chunks: [in my office, There's one in my office, I have a plan]
     words:
       - There's: hay (una cosa)
@@ -138,8 +137,8 @@ lines:
           Es una sola cosa, así que va con **where's** o **where is**.
       - type: voice_identify
         speaker: ana
-        says: Where's the cafe?
-        why: Es Ana. Dijo «¿Dónde está el café?».
+        says: It's a beautiful night.
+        why: Es Ana. Dijo «Es una noche hermosa».
 
   - id: next-to
     speaker: daniel
@@ -192,8 +191,8 @@ lines:
         prompt: ¿Cómo dices «Está al lado de la puerta»?
         answer: It's next to the door.
         wrong:
-          It's next of the door.: >-
-            Aquí «de» no es *of*: se dice **next to**.
+          It's next the door.: >-
+            Falta **to**: «al lado de» son dos palabras, **next to**.
           Is next to the door.: >-
             Falta **it**. En inglés hay que nombrar lo que está ahí.
       - type: comprehension
@@ -278,8 +277,8 @@ lines:
             El punto donde giras lleva **at**.
       - type: voice_identify
         speaker: daniel
-        says: Wait at the corner, please.
-        why: Es Daniel. Dijo «Espera en la esquina, por favor».
+        says: I like this street.
+        why: Es Daniel. Dijo «Me gusta esta calle».
 
   - id: two-blocks
     speaker: daniel
@@ -333,7 +332,7 @@ lines:
     pattern:
       - "I | **don't** | see | a bank."
     pronunciation: >-
-      **Boats** lleva «ou», igual que **don't**: «bouts». La *a* no se dice. Termina con *t* y *s*
+      **Boats** lleva «ou», igual que **don't**: «bouts». Su *a* no suena. Termina con *t* y *s*
       juntas.
     chunks: [I see boats, I don't see a bank]
     words:
@@ -351,7 +350,7 @@ lines:
         answer: I don't see a door.
         wrong:
           I don't see no door.: >-
-            Con **don't** ya negaste: no añadas **no**.
+            Con **don't** ya negaste: sobra la palabra **no**.
           I no see a door.: >-
             Para negar **see** hace falta **don't**.
       - type: dictation
@@ -396,8 +395,8 @@ lines:
         prompt: ¿Cómo dices «Está detrás del banco»?
         answer: It's behind the bank.
         wrong:
-          It's behind of the bank.: >-
-            **Behind** ya significa «detrás de»: sobra *of*.
+          It's behind to the bank.: >-
+            **Behind** ya significa «detrás de». El que lleva **to** es *next to*.
           It's next to the bank.: >-
             **Next to** es «al lado de».
 
@@ -459,8 +458,8 @@ lines:
     pattern:
       - "She's | **at** | the airport."
     pronunciation: >-
-      Delante de una vocal, **the** suele terminar en «i». **Airport** empieza con «er», no con
-      «air»: «ér-port».
+      Delante de una vocal, **the** suena «di», con la lengua entre los dientes. **Airport** empieza
+      con «er», no con «air»: «ér-port».
     chunks: [at the airport, She's at the airport, Don't worry]
     words:
       - Don't: no (delante de un verbo)
@@ -514,8 +513,8 @@ lines:
         wrong:
           Where's: >-
             **Where's** pregunta dónde está.
-          How's: >-
-            **How's** pregunta cómo está.
+          What's: >-
+            **What's** pregunta por una cosa. Por una persona, **who's**.
       - type: translation
         prompt: Hay una mujer en el taxi.
         answer: There's a woman in the taxi.
@@ -531,5 +530,7 @@ lines:
           - There's one woman in the cab.
           - There's one woman inside the taxi.
           - There's one woman inside the cab.
+          - In the taxi there's a woman.
+          - A woman is in the taxi.
         why: >-
           «Hay» es **there's**, y dentro de un taxi se dice **in**.

@@ -50,13 +50,13 @@ lines:
       - doing: haciendo
     exercises:
       - type: grammar
-        prompt: Ves a Ben con un libro. ¿Cómo le preguntas «¿Qué estás leyendo?»?
-        answer: What are you reading?
+        prompt: ¿Cómo preguntas «¿Por qué estás esperando?»?
+        answer: Why are you waiting?
         wrong:
-          What do you reading?: >-
+          Why do you waiting?: >-
             Con **-ing** se pregunta con **are**, no con **do**.
-          What are you read?: >-
-            «Leyendo» necesita **-ing**: **reading**.
+          Why are you wait?: >-
+            «Esperando» necesita **-ing**: **waiting**.
       - type: dictation
         answer: What are you doing?
         why: >-
@@ -74,7 +74,7 @@ lines:
       - "I'm | **practicing.**"
     pronunciation: >-
       La terminación **-ing** nunca lleva la fuerza. Ponla al principio de las dos palabras y deja
-      el final suave: «prák-ti-sing», «míi-ring».
+      el final suave: «prák-ti-sing» y «míi-ring», con la «r» de «cara».
     chunks: [for the meeting, I'm practicing for the meeting]
     words:
       - Kate: { gloss: nombre de persona, name: true }
@@ -158,8 +158,8 @@ lines:
             Falta «está»: **is**.
       - type: voice_identify
         speaker: kate
-        says: Are you working late?
-        why: Es Kate. Dijo «¿Estás trabajando hasta tarde?».
+        says: It's very late.
+        why: Es Kate. Dijo «Es muy tarde».
 
   - id: helping
     speaker: daniel
@@ -240,6 +240,7 @@ lines:
         answer: How many posters do you need?
         also:
           - How many signs do you need?
+          - How many flyers do you need?
         why: >-
           La cosa va justo después de **how many**. Luego sigue la pregunta: **do you need**.
 
@@ -255,7 +256,7 @@ lines:
       - "I'm | paying | **for** | the paper."
     pronunciation: >-
       **Paying** y **paper** empiezan igual: «pei». En **hundred**, sopla la *h* y di una «a» corta,
-      no una «u».
+      no una «u»: «ján-dred».
     chunks: [for the paper, I'm paying for the paper, Two hundred]
     words:
       - Two: dos
@@ -368,6 +369,7 @@ lines:
         answer: Are you working?
         also:
           - Are you at work?
+          - Are you working now?
         why: >-
           **Are** va primero, y el verbo lleva **-ing**.
 
@@ -403,7 +405,7 @@ lines:
           I don't reading.: >-
             Con **-ing** se niega con **I'm not**, no con **don't**.
           I'm no reading.: >-
-            Delante del verbo va **not**, no **no**.
+            Después de **I'm**, «no» se dice **not**.
       - type: voice_identify
         speaker: daniel
         says: I'm very tired.
@@ -458,8 +460,7 @@ lines:
     pattern:
       - "Come | **out.**"
     pronunciation: >-
-      Une **come out**, con la fuerza al final: «ka-máut». En **minutes** no suena la «u»:
-      «mí-nits».
+      Une **come out**, con la fuerza al final: «ka-máut». En **minutes** no suena la «u»: «mí-nits».
     chunks: [five minutes, You have five minutes, "Come out, Ana"]
     words:
       - Come: venir
@@ -489,5 +490,7 @@ lines:
           - She's walking out.
           - She's exiting.
           - She's heading out.
+          - She's going outside.
+          - She's coming outside.
         why: >-
           La terminación **-ing** se añade al verbo, no a la palabra pequeña: **coming out**.

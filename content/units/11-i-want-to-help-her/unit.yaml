@@ -11,7 +11,8 @@ title_es: Quiero ayudarla
 premise: Ana tiene cinco minutos, y el reloj ya corre.
 recap: >-
   Kate sorprendió a Daniel imprimiendo doscientos carteles. Al leer la dirección del café, se le
-  llenaron los ojos de lágrimas. Ahora quiere hablar con la artista, que sigue debajo del escritorio.
+  llenaron los ojos de lágrimas. Ahora quiere hablar con la artista, que sigue debajo del
+  escritorio.
 teaser: >-
   Llega el sábado. Los carteles están en toda la ciudad, Ben tiembla y el poema sigue sin autor.
   ¿Vendrá alguien?
@@ -35,7 +36,7 @@ lines:
     es: Te conozco por la foto. ¡Eres la hija de Grace!
     grammar: >-
       «La hija de Grace» se dice al revés: primero Grace, con **'s**, y después **daughter**. No
-      lleva *the*. Esta **'s** no es *is*: dice de quién es algo.
+      lleva *the* ni *of*, que es «de». Esta **'s** no es *is*: dice de quién es algo.
     pattern:
       - "You're | **Grace's** | daughter!"
     pronunciation: >-
@@ -104,8 +105,8 @@ lines:
           Después de **what** hacen falta **do** y **you**.
       - type: voice_identify
         speaker: kate
-        says: I have a meeting tomorrow.
-        why: Es Kate. Dijo «Tengo una reunión mañana».
+        says: I know that cafe.
+        why: Es Kate. Dijo «Conozco ese café».
 
   - id: help-her
     speaker: ana
@@ -154,12 +155,12 @@ lines:
           stress: [me]
     exercises:
       - type: grammar
-        prompt: ¿Cómo dices «Quiero llamarla»?
-        answer: I want to call her.
+        prompt: ¿Cómo dices «Queremos verla»?
+        answer: We want to see her.
         wrong:
-          I want call her.: >-
+          We want see her.: >-
             Entre **want** y otro verbo hace falta **to**.
-          I want to call she.: >-
+          We want to see she.: >-
             Después del verbo, **she** cambia a **her**.
       - type: dictation
         answer: I want to help her.
@@ -214,8 +215,8 @@ lines:
     stress: [work]
     es: Ella quiere que yo trabaje allí. Siempre peleamos.
     grammar: >-
-      «Quiere que yo trabaje» no lleva *that*. Pon a la otra persona entre **wants** y **to**, con
-      la forma **me**, *him* o *her*.
+      A veces «que» se dice *that*, pero no en «quiere que yo trabaje». Pon a la otra persona entre
+      **wants** y **to**, con la forma **me**, *him* o *her*.
     pattern:
       - "She | wants | **me** | to work there."
     pronunciation: >-
@@ -243,7 +244,7 @@ lines:
             **You** va antes de **to**, porque eres tú quien canta.
       - type: comprehension
         prompt: ¿Por qué pelean Kate y su madre?
-        answer: Grace quiere a Kate en el café.
+        answer: Grace quiere que Kate trabaje allí.
         wrong:
           Kate quiere trabajar en el café.: >-
             Es al revés: **she wants me to work there**. Quien lo quiere es Grace.
@@ -368,6 +369,7 @@ lines:
           - I read when I have the time.
           - I read when I have some time.
           - I read whenever I have time.
+          - I read when I have free time.
         why: >-
           Cada parte necesita su **I**: **I read**, **I have**.
 
@@ -399,7 +401,7 @@ lines:
     exercises:
       - type: comprehension
         prompt: ¿De qué se da cuenta Kate?
-        answer: De que su madre la lee todo el día.
+        answer: De que su madre lee mucho sus libros.
         wrong:
           De que su madre no tiene tiempo de leer.: >-
             Al contrario: Grace lee cuando no hay clientes, y nunca los hay.
@@ -469,8 +471,8 @@ lines:
     pattern:
       - "Thanks | for | **telling** | me."
     pronunciation: >-
-      La *u* de **busy** suena como una «i» corta, y la *s* zumba. En **Saturday**, la fuerza va al
-      principio.
+      La *u* de **busy** suena como una «i» corta, y la *s* zumba: «bí-si». En **Saturday**, la
+      fuerza va al principio.
     chunks: [on Saturday, I'm busy on Saturday, Thanks for telling me]
     words:
       - Thanks: gracias

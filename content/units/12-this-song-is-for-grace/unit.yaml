@@ -13,8 +13,8 @@ recap: >-
   Kate resultó ser la hija de Grace. Ana le pidió cinco minutos, y ella no prometió nada. Esta noche
   Ben estrena su canción, con la letra de un poema que apareció debajo de una taza.
 teaser: >-
-  Madre e hija se miran desde los dos extremos del café. ¿Bastarán cinco minutos? ¿Y alguien ha visto
-  a Daniel?
+  Madre e hija se miran desde los dos extremos del café. ¿Bastarán cinco minutos? ¿Y alguien ha
+  visto a Daniel?
 can_do: Ya puedes dar tu opinión, animar a alguien y dedicar una canción.
 teaches:
   language: They; best; think + clause; review of A1
@@ -373,13 +373,13 @@ lines:
     en: But you ask for it every morning!
     es: ¡Pero si lo pides todas las mañanas!
     grammar: >-
-      Para pedir una cosa se dice **ask for**; sin **for**, *ask* suele ser «preguntar». Después de
-      **every** va el singular: **every morning**.
+      Para pedir una cosa se dice **ask for**; sin **for**, *ask* suele ser «preguntar». **Every**
+      es «cada», así que **morning** va sin «s».
     pattern:
       - "You | ask | **for** | it."
     pronunciation: >-
-      Encadena **for it every**: cada consonante final salta a la vocal que sigue. **Every** tiene
-      solo dos sílabas: «év-ri».
+      Di **for it every** de corrido, como una sola palabra; la *t* suena como la «r» de «cara».
+      **Every** tiene solo dos sílabas: «év-ri».
     chunks: [every morning, ask for it, you ask for it every morning]
     words:
       - But: pero
@@ -399,8 +399,8 @@ lines:
             Para pedir una cosa, **ask** necesita **for**.
           ask to: >-
             **To** iría delante de un verbo. Con una cosa se usa **for**.
-          look for: >-
-            **Look for** es «buscar».
+          pay for: >-
+            **Pay for** es «pagar». «Pedir» es **ask for**.
       - type: dictation
         answer: You ask for it every morning.
         why: >-
