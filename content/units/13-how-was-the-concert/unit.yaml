@@ -13,8 +13,8 @@ recap: >-
   El café se llenó, Ben se atrevió a tocar y Sam confesó que el poema era suyo. Al final, Kate
   apareció en la puerta. A Daniel nadie lo vio en toda la noche.
 teaser: >-
-  Daniel no es el único que va a hacer maletas. Ana tiene una invitación para Ben, y Ben tiene
-  otro secreto.
+  Daniel no es el único que va a hacer maletas. Ana tiene una invitación para Ben, y Ben tiene otro
+  secreto.
 can_do: Ya puedes contar qué hiciste y preguntar cómo estuvo algo.
 teaches:
   language: Was, were; there were; the simple past of regular verbs
@@ -111,8 +111,9 @@ lines:
     en: I missed it. I stayed home and practiced my talk.
     es: Me lo perdí. Me quedé en casa y ensayé mi charla.
     grammar: >-
-      Para contar lo que ya pasó, a casi todos los verbos se les añade **-ed**: **missed**,
-      **stayed**. Si ya terminan en *e*, basta la *d*: **practiced**.
+      Para contar lo que ya pasó, a casi todos los verbos se les añade **-ed**: *stay*, «quedarse»,
+      pasa a **stayed**, y *miss*, «perderse algo», a **missed**. Si ya terminan en *e*, basta la
+      *d*: **practiced**.
     pattern:
       - "I | stay | home."
       - "I | **stayed** | home."
@@ -199,8 +200,8 @@ lines:
             La pareja de **listen** es **to**. **At** va con **look**.
       - type: voice_identify
         speaker: kate
-        says: It was a good night.
-        why: Es Kate. Dijo «Fue una buena noche».
+        says: It's a beautiful day.
+        why: Es Kate. Dijo «Es un día hermoso».
 
   - id: my-cat
     speaker: daniel
@@ -230,7 +231,7 @@ lines:
         wrong:
           Su gato lo escuchó hasta el final.: >-
             **He walked out**: el gato se fue a los dos minutos.
-          Lo dejó para pasear.: >-
+          Salió a caminar y no ensayó.: >-
             Quien salió fue **he**, el gato. Daniel siguió ensayando.
       - type: translation
         prompt: Ella caminó hasta el río.
@@ -288,8 +289,8 @@ lines:
     en: We cried, we laughed, and we talked until two.
     es: Lloramos, nos reímos y hablamos hasta las dos.
     grammar: >-
-      Si el verbo termina en consonante más *y*, el pasado se escribe **-ied**: *cry*, **cried**.
-      **Until** es «hasta» para el tiempo, y la hora va sin «las».
+      La *y* de *cry* se vuelve *i* en el pasado: **cried**. Si tiene una vocal delante, se queda:
+      *stayed*. **Until** es «hasta» para el tiempo, y la hora va sin «las».
     pattern:
       - "We | talked | **until** | two."
     pronunciation: >-
@@ -361,8 +362,8 @@ lines:
             Aquí «de» no se traduce con *of*: se dice **more than**.
       - type: voice_identify
         speaker: daniel
-        says: There were ninety people.
-        why: Es Daniel. Dijo «Había noventa personas».
+        says: I was very tired.
+        why: Es Daniel. Dijo «Estaba muy cansado».
 
   - id: staying-open
     speaker: kate
@@ -519,14 +520,14 @@ lines:
       - type: vocabulary
         prompt: >-
           ¿En cuál de estos verbos **-ed** suena como una sílaba más?
-        answer: wanted
+        answer: waited
         wrong:
           talked: >-
             **Talked** es una sola sílaba: «tokt».
           stayed: >-
             **Stayed** es una sola sílaba: «steid».
         why: >-
-          Solo después de un sonido *t* o *d* se añade una sílaba: **wanted**, **decided**.
+          Solo después de un sonido *t* o *d* se añade una sílaba: **waited**, **decided**.
       - type: translation
         prompt: Yo quería ayudar.
         answer: I wanted to help.

@@ -54,12 +54,12 @@ lines:
       - summer: verano
     exercises:
       - type: grammar
-        prompt: ¿Cómo preguntas «¿Qué vas a leer?»?
-        answer: What are you going to read?
+        prompt: ¿Cómo preguntas «¿Dónde vamos a comer?»?
+        answer: Where are we going to eat?
         wrong:
-          What you going to read?: >-
-            Falta **are** antes de **you**.
-          What do you going to read?: >-
+          Where we going to eat?: >-
+            Falta **are** antes de **we**.
+          Where do we going to eat?: >-
             **Going to** va con **are**, no con **do**.
       - type: dictation
         answer: What are you going to do this summer?
@@ -132,6 +132,10 @@ lines:
           - I'll work tomorrow.
           - Tomorrow I'll work.
           - I'm gonna work tomorrow.
+          - I'm going to go to work tomorrow.
+          - I'll go to work tomorrow.
+          - I go to work tomorrow.
+          - I'll be working tomorrow.
         why: >-
           «Voy a» es **I'm going to**, y después va el verbo sin cambios.
 
@@ -142,7 +146,8 @@ lines:
     es: Nada. Riverton va a estar más silencioso sin ti.
     grammar: >-
       Con las palabras cortas, «más» se dice añadiendo **-er**: *quiet*, **quieter**; *cold*,
-      *colder*. **Going to** también sirve para lo que ves venir.
+      *colder*. **Going to** también sirve para lo que ves venir, y después de él «ser» o «estar» se
+      dice **be**.
     pattern:
       - "Riverton | is | quiet."
       - "Riverton | is | **quieter.**"
@@ -166,8 +171,8 @@ lines:
         wrong:
           Que se va de Riverton.: >-
             Su plan es **nothing**: él se queda. Quien se va es Ana.
-          Que Ana lo tiene muy quieto.: >-
-            **Quiet** es «silencioso», y **without you** es «sin ti».
+          Que va a estar muy ocupado.: >-
+            Su plan es **nothing**, nada. Lo que le pesa es **without you**: «sin ti».
       - type: grammar
         prompt: ¿Cómo dices «Mi té está más frío»?
         answer: My tea is colder.
@@ -357,8 +362,8 @@ lines:
     pattern:
       - "A plane is | **a little** | faster."
     pronunciation: >-
-      Las dos veces, **a** es una vocal floja y muy breve. Pega **is a** como si fuera una palabra.
-      **Plane** tiene una sola sílaba: «plein».
+      Las dos veces, di la palabra **a** muy breve y con la boca floja. Pega **is a** como si fuera
+      una palabra. **Plane** tiene una sola sílaba: «plein».
     chunks: [a little faster, A plane is a little faster, The bus takes three days]
     words:
       - The: el, la, los, las
@@ -390,6 +395,7 @@ lines:
           - A cab is faster.
           - A cab is quicker.
           - A taxi's faster.
+          - Taxis are faster.
         why: >-
           **Fast** es una palabra corta, así que añade **-er**.
 
@@ -500,7 +506,7 @@ lines:
     exercises:
       - type: vocabulary
         prompt: >-
-          Completa para decir «Siéntate a mi lado»: *___ next to me*.
+          Completa para decir «Siéntate aquí, por favor»: *___ here, please*.
         answer: Sit
         wrong:
           Seat: >-

@@ -183,7 +183,7 @@ lines:
       - "Sick people | **shouldn't** | fly."
     pronunciation: >-
       **Shouldn't** empieza como cuando pides silencio, y tampoco suena su *l*: «shú-dent». En
-      **people**, la *o* es muda: «pí-pol».
+      **people**, la *o* es muda: «píipl».
     chunks: [shouldn't fly, Sick people shouldn't fly, I should go home]
     words:
       - "No": "no"
@@ -212,6 +212,7 @@ lines:
           - We should go back home.
           - We should get home.
           - We ought to go home.
+          - We should leave for home.
         why: >-
           No va **to** ni después de **should** ni antes de **home**.
 
@@ -229,7 +230,7 @@ lines:
       - "When | **does** | it | hurt?"
     pronunciation: >-
       **Fever** lleva una «i» larga: «fíi-ver». Los dientes tocan el labio dos veces: solo con aire
-      en la *f*, y con voz en la *v*.
+      en la *f*, y haciendo vibrar la garganta en la *v*.
     chunks: [When does it hurt, a fever, You don't have a fever]
     words:
       - You: tú, usted
@@ -418,8 +419,8 @@ lines:
             Ese consejo sería **you shouldn't come**.
       - type: voice_identify
         speaker: daniel
-        says: Your English is much better.
-        why: Es Daniel. Dijo «Tu inglés está mucho mejor».
+        says: This airport is very big.
+        why: Es Daniel. Dijo «Este aeropuerto es muy grande».
 
   - id: what-should
     speaker: daniel

@@ -363,7 +363,7 @@ lines:
       - "I | **didn't** | lose | it."
     pronunciation: >-
       **Lose** lleva una «u» larga y termina en zumbido. **Page** es una sola sílaba: «pei» y, al
-      final, una «ch» suave y con voz.
+      final, el sonido con que termina *orange*.
     chunks: [the last page, Please read the last page, I didn't lose it]
     words:
       - "Yes": sí
@@ -379,17 +379,17 @@ lines:
       - page: página
     exercises:
       - type: grammar
-        prompt: ¿Cómo dices «No lo escribí»?
-        answer: I didn't write it.
+        prompt: ¿Cómo dices «Ella no escribió la carta»?
+        answer: She didn't write the letter.
         wrong:
-          I didn't wrote it.: >-
+          She didn't wrote the letter.: >-
             El pasado ya está en **didn't**: el verbo vuelve a ser **write**.
-          I no wrote it.: >-
+          She no wrote the letter.: >-
             Para negar en pasado hace falta **didn't**.
       - type: dictation
-        answer: Please read the last page.
+        answer: I didn't lose it.
         why: >-
-          **Please** y **read** escriben su «i» larga con *ea*, y **page** termina en *ge*.
+          **Didn't** lleva apóstrofo, y **lose** se escribe con una sola *o*, aunque suene «u».
 
   - id: green-bags
     speaker: ana
@@ -559,6 +559,7 @@ lines:
           - I'm going to help you.
           - I'll help you out.
           - I shall help you.
+          - I'm gonna help you.
         why: >-
           Una promesa lleva **I'll**, y **you** va después del verbo.
       - type: dictation
