@@ -427,7 +427,7 @@ lines:
       - type: dictation
         answer: Is this my bag?
         why: >-
-          Es una pregunta, así que **is** va antes de **this**.
+          Es una pregunta, así que **is** va antes de **this**. En inglés no se escribe «¿».
       - type: translation
         prompt: ¿Es verde mi mochila?
         answer: Is my bag green?

@@ -59,10 +59,10 @@ lines:
         answer: Si a Ana le pasa algo.
         wrong:
           Si Ana es su vecina.: >-
-            Eso no lo pregunta: **your neighbor** es su forma de presentarse. La pregunta es **are
-            you okay?**
+            Eso no lo pregunta: **your neighbor** es su forma de presentarse. Después le pregunta si
+            está bien.
           Si Ana es estudiante.: >-
-            No dice *student*. Pregunta **are you okay?**, «¿estás bien?».
+            No dice *student*. Dice **okay**: quiere saber si está bien.
       - type: translation
         prompt: ¿Estás bien?
         answer: Are you okay?
