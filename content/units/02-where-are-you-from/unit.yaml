@@ -11,7 +11,7 @@ title_es: ¿De dónde eres?
 premise: El profesor pasa lista y Ana no aparece.
 recap: >-
   En su primer día de clases, Ana tomó a Ben por el profesor. Resultó ser un estudiante, y con una
-  mochila verde idéntica a la de ella. Las dos quedaron juntas en el piso.
+  mochila verde idéntica a la de ella. Las dos mochilas quedaron juntas en el piso.
 teaser: Esa noche llueve. Ana llega a su puerta y abre la mochila para sacar las llaves.
 can_do: Ya puedes decir cómo te llamas y de dónde eres, y pedir que te repitan algo.
 teaches:
@@ -517,7 +517,7 @@ lines:
       - Right: ¿verdad?
     exercises:
       - type: comprehension
-        prompt: ¿Cómo se queda Ana al final?
+        prompt: ¿Qué piensa Ana al final?
         answer: Cree que tiene su mochila, pero duda.
         wrong:
           Está segura de que Ben tiene su mochila.: >-

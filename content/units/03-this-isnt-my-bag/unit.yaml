@@ -362,7 +362,7 @@ lines:
     en: Yes! Five five five, zero one four nine.
     es: ¡Sí! Cinco, cinco, cinco, cero, uno, cuatro, nueve.
     grammar: >-
-      Los teléfonos se dicen cifra por cifra, no de dos en dos. Del 0 al 10, los números son
+      Los teléfonos suelen decirse cifra por cifra, no de dos en dos. Del 0 al 10, los números son
       **zero**, **one**, *two*, *three*, **four**, **five**, *six*, *seven*, *eight*, **nine** y
       *ten*.
     pronunciation: >-

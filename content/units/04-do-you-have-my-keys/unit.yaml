@@ -10,9 +10,9 @@ title_en: Do you have my keys?
 title_es: ¿Tienes mis llaves?
 premise: La primera llamada de Ana en inglés, casi a medianoche.
 recap: >-
-  Ana llegó a su puerta con la mochila de Ben. Su vecino Daniel le dio una llave de repuesto, con la
-  condición de hablar solo inglés. En la mochila había un cuaderno, y en el cuaderno, un número de
-  teléfono.
+  Ana llegó a su puerta con la mochila de Ben. Su vecino Daniel le dio una llave de repuesto y le
+  puso una regla: con él, solo inglés. En la mochila había un cuaderno, y en el cuaderno, un número
+  de teléfono.
 teaser: Mañana a las nueve, en el café de la esquina. Invita Ben. ¿Qué podría salir mal?
 can_do: Ya puedes hacer una llamada, preguntar si alguien tiene algo y acordar una hora.
 teaches:
@@ -27,7 +27,7 @@ lines:
     mood: calm
     caption: Casi a medianoche, Ana se anima a marcar.
     en: Hello, Ben? This is Ana, from class.
-    es: ¿Hola, Ben? Soy Ana, de la clase.
+    es: Hola, ¿Ben? Habla Ana, de la clase.
     grammar: >-
       Por teléfono, lo normal no es presentarse con *I'm*, sino con **this is** y tu nombre. Es como
       «habla Ana». **Hello** sirve para saludar y también para contestar una llamada.
@@ -416,7 +416,8 @@ lines:
         answer: Al irte de una cena.
         wrong:
           Al llegar a una cena.: >-
-            En español sí, pero **good night** solo sirve para despedirse. Al llegar, di *hello*.
+            «Buenas noches» también es un saludo, pero **good night** solo sirve para despedirse. Al
+            llegar, di *hello*.
           Al irte de un desayuno.: >-
             **Night** es «noche». Por la mañana, despídete con *see you*.
       - type: translation
@@ -475,7 +476,7 @@ lines:
         answer: Don't call tomorrow.
         wrong:
           No call tomorrow.: >-
-            Delante de un verbo, «no» se dice **don't**.
+            Para pedir que alguien no haga algo, empieza con **don't**.
           Not call tomorrow.: >-
             **Not** solo no basta. Necesita *do*: **don't**.
       - type: dictation
