@@ -14,7 +14,7 @@ recap: >-
   café de la esquina, y además invitar. Le rogó que no leyera su cuaderno de canciones, pero ya era
   tarde.
 teaser: >-
-  Ana dibuja en una servilleta para pasar el rato. No sabe que alguien mira por encima de su hombro.
+  Ana dibuja en una servilleta para pasar el rato. No sabe que alguien sigue cada trazo.
 can_do: Ya puedes pedir en un café, preguntar cuánto es y entender el precio.
 teaches:
   language: Ordering; a, an; how much; prices; 11 to 100; some, any
@@ -311,7 +311,7 @@ lines:
       **forty** es un toque rápido de la lengua: «fórdi».
     chunks: [Where's your friend, It's nine forty]
     words:
-      - It's: es
+      - It's: es la, son las (con la hora)
       - nine: nueve
       - forty: cuarenta
       - Where's: dónde está
@@ -359,7 +359,7 @@ lines:
       - I: yo
       - don't: no (delante de un verbo)
       - have: tener
-      - any: nada de (al negar)
+      - any: ningún, nada de (al negar)
       - money: dinero
     video:
       title: Un poco o nada
@@ -455,28 +455,28 @@ lines:
   - id: with-him
     speaker: ana
     mood: tired
-    en: Yes! My money is with him. I'm so sorry.
-    stress: [him]
-    es: ¡Sí! Mi dinero lo tiene él. Lo siento mucho.
+    en: Yes! My bag is with him. My money, too.
+    stress: [him, too]
+    es: ¡Sí! Mi mochila la tiene él. Mi dinero también.
     grammar: >-
-      **Money** va con **is**, aunque sean muchos dólares, igual que «el dinero está». Después de
-      **with**, «él» se dice **him**, la misma palabra de *call him*.
+      Palabra por palabra es «mi mochila está con él». Después de **with**, «él» se dice **him**,
+      como en *call him*. Con **too** no hace falta repetir la frase: **my money, too**.
     pattern:
-      - "My money | is | with | **him.**"
+      - "My bag | is | with | **him.**"
     pronunciation: >-
       Termina **with** con la lengua entre los dientes. Luego cierra los labios en la «m» de
       **him**, para que no acabe en «n».
-    chunks: [I'm so sorry, My money is with him]
+    chunks: ["My money, too", My bag is with him]
     words:
       - "Yes": sí
       - My: mi, mis
-      - money: dinero
+      - bag: mochila, bolso
       - is: está
       - with: con
       - him: lo, le, él
-      - I'm: estoy
-      - so: tan, muy
-      - sorry: lo siento
+      - My: mi, mis
+      - money: dinero
+      - too: también
     exercises:
       - type: grammar
         prompt: >-

@@ -106,7 +106,7 @@ lines:
         answer: Can you wait?
         wrong:
           Do you can wait?: >-
-            **Can** no necesita *do*. Salta solo al principio.
+            **Can** no necesita *do*. Basta con ponerlo al principio.
           Can you to wait?: >-
             Después de **can**, el verbo va sin *to*.
       - type: translation
@@ -132,8 +132,8 @@ lines:
     stress: [that]
     es: Sí, puedo. Mi tarjeta está en esa mochila.
     grammar: >-
-      La respuesta corta repite la palabra que abrió la pregunta. A *do you* respondes *yes, I do*;
-      a *can you*, **yes, I can**.
+      La respuesta corta suele repetir la palabra que abrió la pregunta. A *do you* respondes *yes,
+      I do*; a *can you*, **yes, I can**.
     pattern:
       - "Can | you | pay?"
       - "Yes, | I | **can.**"
@@ -241,7 +241,7 @@ lines:
             Para decir que sabes o puedes hacer algo, pon **can** antes del verbo.
           tiles: "I | **can** | draw."
         - caption: >-
-            **Can** no cambia, sea quien sea.
+            **Can** es igual para todas las personas.
           tiles: "Ana | **can** | draw."
         - caption: >-
             Para negar, di **can't**, con más fuerza.
@@ -417,7 +417,7 @@ lines:
       - can't: no poder
       - work: trabajar
       - "on": el, los (con los días)
-      - Mondays: lunes (todos)
+      - Mondays: { gloss: lunes (todos), arpabet: M AH1 N D EY2 Z }
       - I: yo
       - have: tener
       - class: clase
@@ -443,7 +443,7 @@ lines:
     en: No problem. Can you start tomorrow at six?
     es: No hay problema. ¿Puedes empezar mañana a las seis?
     grammar: >-
-      Ya tienes las tres formas de decir cuándo: **at** con la hora, *on* con el día e *in* con *the
+      Ya tienes tres formas de decir cuándo: **at** con la hora, *on* con el día e *in* con *the
       morning*. **Tomorrow** va solo, sin ninguna de ellas.
     pattern:
       - "Can you start | tomorrow | **at** | six?"

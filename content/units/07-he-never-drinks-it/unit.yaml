@@ -39,8 +39,9 @@ lines:
     en: Sam comes every day. He always asks for tea.
     es: Sam viene todos los días. Siempre pide té.
     grammar: >-
-      Cuando hablas de él o de ella, el verbo lleva una «s»: *I come*, pero **Sam comes**. «Pedir
-      algo» es **ask for**. **Always** va justo antes de ese verbo.
+      Cuando hablas de él o de ella, casi todos los verbos llevan una «s»: *I come*, pero **Sam
+      comes**. *Can* no la lleva. «Pedir algo» es **ask for**. **Always** va justo antes de ese
+      verbo.
     pattern:
       - "I | come | every day."
       - "Sam | **comes** | every day."
@@ -80,7 +81,8 @@ lines:
     es: Pero su té está frío. ¿Le gusta?
     grammar: >-
       Para preguntar por él, *do* cambia a **does**. La «s» ya está ahí, así que **like** va sin
-      ella. Al revés que con «gustar», la persona va antes del verbo y la cosa, después.
+      ella. **Like** se arma como «querer», no como «gustar»: *he likes it*, igual que «él lo
+      quiere».
     pattern:
       - "He | **likes** | it."
       - "**Does** | he | like | it?"
@@ -94,7 +96,7 @@ lines:
       - tea: té
       - is: está
       - cold: frío, fría
-      - Does: (marca la pregunta sobre él o ella)
+      - Does: (marca la pregunta sobre él, ella o eso)
       - he: él
       - like: gustar
       - it: lo, la
@@ -250,7 +252,8 @@ lines:
         answer: everyone
         wrong:
           everything: >-
-            **Everything** es para cosas: dirías que Grace lo sabe todo. Para personas, **everyone**.
+            **Everything** es para cosas: dirías que Grace lo sabe todo. Para personas,
+            **everyone**.
           every: >-
             **Every** es «cada» y no puede ir solo. «Todo el mundo» es **everyone**.
       - type: voice_identify
@@ -324,7 +327,7 @@ lines:
       - my: mi, mis
       - daughter: hija
       - She's: ella es, ella está
-      - thirty-six: treinta y seis
+      - thirty-six: { gloss: treinta y seis, arpabet: TH ER2 T IY0 S IH1 K S }
       - years: años
       - old: de edad
       - now: ahora
@@ -365,7 +368,7 @@ lines:
     words:
       - She's: ella es, ella está
       - beautiful: hermoso, hermosa
-      - Does: (marca la pregunta sobre él o ella)
+      - Does: (marca la pregunta sobre él, ella o eso)
       - she: ella
       - live: vivir
       - here: aquí
@@ -407,7 +410,7 @@ lines:
       - "Yes": sí
       - but: pero
       - she: ella
-      - doesn't: no (con él o ella)
+      - doesn't: no (con él, ella o eso)
       - come: venir
       - She: ella
       - never: nunca
@@ -493,7 +496,7 @@ lines:
     es: >-
       A veces. Siempre dice: «Tengo cinco minutos».
     grammar: >-
-      **Sometimes** queda entre *never* y **always**, y puede responder solo. Grace repite las
+      **Sometimes** queda entre *never* y **always**, y basta como respuesta. Grace repite las
       palabras de su hija tal cual: por eso dice **I have** y no *she has*.
     pattern:
       - "never | **sometimes** | always"
@@ -502,7 +505,7 @@ lines:
       con la fuerza en la primera: «sámtaims».
     chunks: [I have five minutes, She always says]
     words:
-      - Sometimes: a veces
+      - Sometimes: { gloss: a veces, arpabet: S AH1 M T AY2 M Z }
       - She: ella
       - always: siempre
       - says: dice

@@ -40,7 +40,7 @@ lines:
       - "**Why** | are | you | sad?"
     pronunciation: >-
       **Why** suena igual que la letra *Y*: «uai». **Sad** lleva la vocal abierta de *bag* y una «d»
-      firme, con la lengua detrás de los dientes.
+      firme, con la lengua en la encía, no en los dientes.
     chunks: [so sad, Why are you so sad]
     words:
       - Hi: hola
@@ -154,7 +154,7 @@ lines:
       - customer: cliente
       - Me: me, mí, yo
       - And: "y"
-      - sometimes: a veces
+      - sometimes: { gloss: a veces, arpabet: S AH1 M T AY2 M Z }
       - I: yo
       - pay: pagar
     exercises:
@@ -244,7 +244,7 @@ lines:
       relajada y casi sin vocal en **can**: «uat-kn-ui-dúu».
     chunks: [What can we do, We're her friends]
     words:
-      - Poor: pobre
+      - Poor: { gloss: pobre, arpabet: P UH1 R }
       - Grace: { gloss: nombre de persona, name: true }
       - We're: somos
       - her: su, sus (de ella)
