@@ -31,11 +31,11 @@ lines:
     es: Daniel, necesitamos carteles. ¿Tienes impresora?
     grammar: >-
       En español puedes decir «¿tienes impresora?». En inglés, una sola cosa que se puede contar
-      lleva **a**: **a printer**. En plural no hace falta nada: **posters**.
+      necesita algo delante: **a printer**. En plural no hace falta nada: **posters**.
     pattern:
       - "Do you | have | **a** | printer?"
     pronunciation: >-
-      La *o* de **posters** son dos sonidos: empieza en «o» y redondea los labios hacia la «u». Di
+      La *o* de **posters** tiene dos sonidos: empieza en «o» y redondea los labios hacia la «u». Di
       «póus-ters».
     chunks: [a printer, Do you have a printer, we need posters]
     words:
@@ -54,7 +54,7 @@ lines:
         answer: Do you have a phone?
         wrong:
           Do you have phone?: >-
-            Una sola cosa que se puede contar lleva **a** delante.
+            Falta **a**. En inglés preguntas si tiene «un» teléfono.
           Do you has a phone?: >-
             **Has** va con *he* o *she*. Con **you** se usa **have**.
       - type: translation
@@ -77,7 +77,8 @@ lines:
       - "There's | a printer | in my office."
       - "There's | **one** | in my office."
     pronunciation: >-
-      **Office** tiene solo dos sílabas, con la fuerza en la primera: «á-fis». La *e* final no suena.
+      **Office** tiene solo dos sílabas, con la fuerza en la primera: «ó-fis». La *e* final no
+      suena.
     chunks: [in my office, There's one in my office, I have a plan]
     words:
       - There's: hay (una cosa)
@@ -171,7 +172,7 @@ lines:
             Para buscar un lugar, empieza con **where**.
           tiles: "**Where** | is | the office?"
         - caption: >-
-            Al responder, el lugar pasa al principio. **Next to**: «al lado de».
+            Para responder, di qué y dónde. **Next to** es «al lado de».
           tiles: "The office | is | **next to** | the bank."
         - caption: >-
             **Behind** es «detrás de». No lleva *to*.
@@ -272,7 +273,7 @@ lines:
         answer: Turn left at the bank.
         wrong:
           Turn to left at the bank.: >-
-            «A la izquierda» es solo **left**, sin **to**.
+            Sobra **to**: basta con **turn left**.
           Turn left on the bank.: >-
             El punto donde giras lleva **at**.
       - type: voice_identify
@@ -325,7 +326,7 @@ lines:
     mood: concerned
     caption: Ana cree que le dijo «¡a la derecha!» y obedece.
     en: I don't see a bank. I see boats.
-    es: No veo ningún banco. Veo botes.
+    es: No veo ningún banco. Veo barcos.
     grammar: >-
       En español niegas dos veces: «no veo ningún». En inglés basta una. **Don't** ya niega, así que
       después va **a** o *any*.
@@ -423,7 +424,7 @@ lines:
       - door: puerta
       - Is: está
       - your: tu, tus
-      - boss: jefe, jefa
+      - boss: { gloss: "jefe, jefa", arpabet: B AO1 S }
       - there: ahí, allí
     exercises:
       - type: grammar

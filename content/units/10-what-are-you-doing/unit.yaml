@@ -19,7 +19,7 @@ teaches:
   language: Present progressive; who; how many
   sounds: The -ing ending; thirteen/thirty
 facts:
-  daniel: Les tiene tanto miedo a las reuniones que las ensaya. Mentir se le da todavía peor.
+  daniel: Les tiene tanto miedo a las reuniones que las ensaya. Y miente muy mal.
   kate: Dirige la editorial y vive mirando el reloj. Bastó una dirección para dejarla callada.
 relations:
   daniel: { kate: Jefa }
@@ -43,7 +43,7 @@ lines:
       - Daniel: { gloss: nombre de persona, name: true }
       - it's: es la, son las (con la hora)
       - nine: nueve
-      - thirty: treinta
+      - thirty: { gloss: treinta, arpabet: TH ER1 T IY0 }
       - What: qué
       - are: estás
       - you: tú, usted
@@ -153,7 +153,7 @@ lines:
         answer: My boss is waiting.
         wrong:
           My boss are waiting.: >-
-            Con una sola persona, como **my boss**, se usa **is**.
+            **My boss** es «ella», así que va con **is**.
           My boss waiting.: >-
             Falta «está»: **is**.
       - type: voice_identify
@@ -215,7 +215,7 @@ lines:
       - "**How many** | are | you | printing?"
     pronunciation: >-
       En **thirteen**, la fuerza va al final y se oye la *n*: «tíin». En **thirty** va al principio,
-      y la segunda *t* suena como la «r» de «cara».
+      y la *t* del medio suena como la «r» de «cara».
     chunks: ["Thirteen? Thirty", How many are you printing]
     words:
       - How: cuán, qué tan
@@ -223,8 +223,8 @@ lines:
       - are: estás
       - you: tú, usted
       - printing: imprimiendo
-      - Thirteen: trece
-      - Thirty: treinta
+      - Thirteen: { gloss: trece, arpabet: TH ER2 T IY1 N }
+      - Thirty: { gloss: treinta, arpabet: TH ER1 T IY0 }
     exercises:
       - type: vocabulary
         prompt: >-
@@ -304,11 +304,11 @@ lines:
       cierra con la *n*, o te mandarán al número 30.
     chunks: [need help, Why does this cafe need help, Thirteen Lake Street]
     words:
-      - Thirteen: trece
+      - Thirteen: { gloss: trece, arpabet: TH ER2 T IY1 N }
       - Lake: { gloss: nombre de una calle (significa lago), name: true }
       - Street: calle
       - Why: por qué
-      - does: (marca la pregunta sobre él o ella)
+      - does: (marca la pregunta sobre él, ella o eso)
       - this: este, esta, esto
       - cafe: café (el lugar)
       - need: necesitar
@@ -460,7 +460,8 @@ lines:
     pattern:
       - "Come | **out.**"
     pronunciation: >-
-      Une **come out**, con la fuerza al final: «ka-máut». En **minutes** no suena la «u»: «mí-nits».
+      Une **come out**, con la fuerza al final: «ka-máut». En **minutes** no suena la «u»:
+      «mí-nits».
     chunks: [five minutes, You have five minutes, "Come out, Ana"]
     words:
       - Come: venir

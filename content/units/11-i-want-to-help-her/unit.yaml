@@ -59,7 +59,7 @@ lines:
         answer: Ben's bag
         wrong:
           the bag of Ben: >-
-            Con personas se usa **'s**, y el dueño va primero.
+            Con personas, lo normal es usar **'s**, y el dueño va primero.
           the Ben's bag: >-
             Delante del nombre no va **the**.
           bag's Ben: >-
@@ -381,8 +381,8 @@ lines:
     stress: [never]
     es: Y nunca hay clientes. Ay, mamá.
     grammar: >-
-      **Never** ya niega, así que después va **any**, no *no*. Con casi todos los verbos, **never**
-      va delante; con *is* y **are**, va detrás.
+      **Never** ya niega, así que después va **any** en lugar de *no*. Con casi todos los verbos,
+      **never** va delante; con *is* y **are**, va detrás.
     pattern:
       - "There are | **never** | any customers."
     pronunciation: >-
@@ -394,7 +394,7 @@ lines:
       - there: hay
       - are: (forma «hay» con varias cosas)
       - never: nunca
-      - any: nada de (al negar)
+      - any: ningún, nada de (al negar)
       - customers: clientes
       - Oh: ay, ah
       - Mom: mamá
@@ -419,24 +419,24 @@ lines:
   - id: full-room
     speaker: ana
     mood: calm
-    en: We need a full room. You need to come.
+    en: We need a full house. You need to come.
     stress: [You]
-    es: Necesitamos una sala llena. Tienes que venir.
+    es: Necesitamos llenar el local. Tienes que venir.
     grammar: >-
-      Aquí ves los dos usos de **need**. Con una cosa va solo: **need a full room**. Con un verbo
-      lleva **to**, y se parece a «tener que».
+      Con una cosa, **need** va solo. Con un verbo lleva **to**, y se parece a «tener que». En un
+      espectáculo, **a full house** es «casa llena»: no queda ni un asiento libre.
     pattern:
       - "You | need | **to** | come."
     pronunciation: >-
-      Son dos «u» distintas. La de **full** es corta y floja; la de **room**, larga y con los labios
+      Son dos «u» distintas. La de **full** es corta y floja; la de **you**, larga y con los labios
       hacia afuera. Si alargas **full**, dices *fool*, «tonto».
-    chunks: [You need to come, a full room, We need a full room]
+    chunks: [You need to come, a full house, We need a full house]
     words:
       - We: nosotros, nosotras
       - need: necesitar
       - a: un, una
       - full: lleno, llena
-      - room: sala, cuarto
+      - house: casa
       - You: tú, usted
       - need: necesitar
       - to: (une dos verbos)
@@ -456,7 +456,7 @@ lines:
         answer: Ben needs to practice.
         wrong:
           Ben need to practice.: >-
-            Con una persona como Ben, el primer verbo lleva *-s*.
+            Hablas de él, así que el primer verbo lleva *-s*.
           Ben needs to practices.: >-
             Después de **to**, el verbo no lleva *-s*.
 

@@ -135,7 +135,7 @@ lines:
     video:
       title: Creo que…
       steps:
-        - caption: Así dices algo de lo que estás seguro.
+        - caption: Así dices algo que sabes con certeza.
           tiles: "We're | **ready.**"
         - caption: >-
             Pon **I think** delante y es una opinión. No hace falta «que».
@@ -251,22 +251,23 @@ lines:
     speaker: grace
     mood: smile
     caption: El café entero aplaude.
-    en: That's your best song, Ben! But why tea?
-    es: ¡Es tu mejor canción, Ben! Pero ¿por qué té?
+    en: That's the best song ever, Ben! But why tea?
+    es: ¡Es la mejor canción del mundo, Ben! Pero ¿por qué té?
     grammar: >-
-      **Best** es «el mejor de todos». Va antes de la cosa y casi siempre lleva algo delante: **your
-      best song**, *the best coffee*, *my best friend*.
+      **The best** es «el mejor» o «la mejor», y va antes de la cosa. Si dices de quién es, quita
+      **the**: *my best friend*. **Ever** agranda el elogio: «de todos los tiempos».
     pattern:
-      - "That's | your | **best** | song."
+      - "That's | **the best** | song | ever!"
     pronunciation: >-
       No metas una vocal entre **best** y **song**: la *t* casi desaparece entre las dos *s*. La de
       **tea**, en cambio, sale con aire.
-    chunks: [But why tea, your best song, "That's your best song, Ben"]
+    chunks: [But why tea, the best song ever, "That's the best song ever, Ben"]
     words:
       - That's: ese es, esa es, eso es
-      - your: tu, tus
+      - the: el, la, los, las
       - best: el mejor, la mejor
       - song: canción
+      - ever: de todos los tiempos
       - Ben: { gloss: nombre de persona, name: true }
       - But: pero
       - why: por qué
@@ -332,8 +333,8 @@ lines:
     stress: [my, hate]
     es: La letra es mía, Grace. Y odio el té.
     grammar: >-
-      Para hablar de algo en general, el inglés no usa *the*: **I hate tea**, *I love music*. *I
-      hate the tea* sería un té en particular.
+      Para hablar de algo en general, el inglés no suele usar *the*: **I hate tea**, *I love music*.
+      *I hate the tea* sería un té en particular.
     pattern:
       - "I | hate | **tea.**"
     pronunciation: >-
@@ -450,7 +451,7 @@ lines:
   - id: at-the-door
     speaker: grace
     mood: cute
-    caption: Grace le toma la mano. Suena la campanilla de la entrada.
+    caption: Grace le toma la mano. Suena la campanilla, pero la gente tapa la entrada.
     en: Oh, Sam. Wait. Who's that at the door?
     es: Ay, Sam. Espera. ¿Quién está en la puerta?
     grammar: >-
