@@ -26,6 +26,7 @@ lines:
   - id: how-was
     speaker: daniel
     mood: smile
+    caption: Kate entra tarareando, con un cartel del concierto bajo el brazo.
     en: Good morning, Kate. How was the concert?
     es: Buenos días, Kate. ¿Cómo estuvo el concierto?
     grammar: >-
@@ -108,12 +109,13 @@ lines:
   - id: missed-it
     speaker: daniel
     mood: tired
+    caption: Daniel le muestra sus notas para la reunión de hoy.
     en: I missed it. I stayed home and practiced my talk.
     es: Me lo perdí. Me quedé en casa y ensayé mi charla.
     grammar: >-
-      Para contar lo que ya pasó, a casi todos los verbos se les añade **-ed**: *stay*, «quedarse»,
-      pasa a **stayed**, y *miss*, «perderse algo», a **missed**. Si ya terminan en *e*, basta la
-      *d*: **practiced**.
+      Para contar lo que ya pasó, a la mayoría de los verbos se les añade **-ed**: *stay*,
+      «quedarse», pasa a **stayed**, y *miss*, «perderse algo», a **missed**. Si ya terminan en *e*,
+      basta la *d*: **practiced**.
     pattern:
       - "I | stay | home."
       - "I | **stayed** | home."
@@ -458,8 +460,8 @@ lines:
     en: In Mexico? I only need to carry boxes, right?
     es: ¿En México? Solo tengo que cargar cajas, ¿verdad?
     grammar: >-
-      **Only** va entre la persona y el verbo: **I only need**. Las palabras que terminan en *x*
-      hacen el plural con **-es**: *box*, **boxes**.
+      **Only** suele ir entre la persona y el verbo: **I only need**. Las palabras que terminan en
+      *x* hacen el plural con **-es**: *box*, **boxes**.
     pattern:
       - "I | **only** | need | to carry boxes."
     pronunciation: >-
@@ -473,7 +475,7 @@ lines:
       - need: necesitar
       - to: (une dos verbos)
       - carry: cargar, llevar
-      - boxes: cajas
+      - boxes: { gloss: cajas, arpabet: B AA1 K S IH0 Z }
       - right: ¿verdad?
     exercises:
       - type: comprehension
@@ -507,7 +509,7 @@ lines:
     words:
       - "No": "no"
       - they: ellos, ellas
-      - wanted: quería, querían
+      - wanted: { gloss: "quería, querían", arpabet: W AA1 N T IH0 D }
       - a: un, una
       - talk: charla
       - in: en, dentro de

@@ -10,8 +10,8 @@ title_en: We're going to travel
 title_es: Vamos a viajar
 premise: Terminaron los exámenes. Todos tienen planes, menos Ben.
 recap: >-
-  Kate y Grace hicieron las paces, y el café sigue abierto. De premio, Daniel dará una charla en
-  México ante quinientas personas. Mientras tanto, el curso llega a su fin.
+  Kate y Grace hicieron las paces, y el café sigue abierto. Como premio por los carteles, Daniel
+  dará una charla en México ante quinientas personas. Pasan los meses y el semestre llega a su fin.
 teaser: >-
   Tres boletos para el mismo vuelo. Pero en el aeropuerto, quien no quiere subir al avión no es Ben.
 can_do: Ya puedes hablar de tus planes y comparar dos cosas.
@@ -32,7 +32,7 @@ lines:
     en: No more exams! What are you going to do this summer?
     es: ¡Se acabaron los exámenes! ¿Qué vas a hacer este verano?
     grammar: >-
-      **Going to** más un verbo es como «ir a»: sirve para los planes. Siempre lleva *am*, *is* o
+      **Going to** más un verbo es como «ir a»: sirve para los planes. Delante necesita *am*, *is* o
       *are*; al preguntar, **are** va antes de **you**.
     pattern:
       - "What | are | you | **going to** | do?"
@@ -69,9 +69,8 @@ lines:
   - id: visit-family
     speaker: ana
     mood: smile
-    en: I'm going to visit my family in Puebla. And you?
+    en: I'm going to visit my family in Puebla. What about you?
     stress: [you]
-    tune: rise
     es: Voy a visitar a mi familia en Puebla. ¿Y tú?
     grammar: >-
       En español visitas «a» alguien. En inglés esa «a» no existe: **visit my family**. Después de
@@ -81,7 +80,7 @@ lines:
     pronunciation: >-
       En **visit**, apoya los dientes de arriba en el labio para la *v* y haz zumbar la *s*. La
       fuerza va al principio, igual que en **family**.
-    chunks: [my family in Puebla, I'm going to visit my family]
+    chunks: [What about you, my family in Puebla, I'm going to visit my family]
     words:
       - I'm: estoy
       - going: ir a (para planes y predicciones)
@@ -91,7 +90,8 @@ lines:
       - family: familia
       - in: en, dentro de
       - Puebla: { gloss: ciudad mexicana, name: true }
-      - And: "y"
+      - What: qué
+      - about: sobre, acerca de
       - you: tú, usted
     video:
       title: Planes con «going to»
@@ -145,7 +145,7 @@ lines:
     en: Nothing. Riverton is going to be quieter without you.
     es: Nada. Riverton va a estar más silencioso sin ti.
     grammar: >-
-      Con las palabras cortas, «más» se dice añadiendo **-er**: *quiet*, **quieter**; *cold*,
+      Con las palabras cortas, «más» suele decirse añadiendo **-er**: *quiet*, **quieter**; *cold*,
       *colder*. **Going to** también sirve para lo que ves venir, y después de él «ser» o «estar» se
       dice **be**.
     pattern:
@@ -315,8 +315,8 @@ lines:
   - id: travel
     speaker: ben
     mood: smile
-    en: Then we're going to travel! What time is the bus?
-    es: ¡Entonces vamos a viajar! ¿A qué hora sale el autobús?
+    en: Then we're going to travel together! What time is the bus?
+    es: ¡Entonces vamos a viajar juntos! ¿A qué hora sale el autobús?
     grammar: >-
       «Vamos a» tiene dos traducciones. *Let's travel* propone algo; **we're going to travel**
       anuncia algo ya decidido. **What time** no necesita la «a» de «a qué hora».
@@ -325,13 +325,14 @@ lines:
     pronunciation: >-
       En **bus** no suena una «u»: di una «a» corta, con la boca poco abierta. En **travel**, la
       fuerza va al principio y la *e* casi no suena.
-    chunks: [What time is the bus, going to travel, we're going to travel]
+    chunks: [What time is the bus, travel together, we're going to travel together]
     words:
       - Then: luego, entonces
       - we're: estamos
       - going: ir a (para planes y predicciones)
       - to: (une dos verbos)
       - travel: viajar
+      - together: juntos, juntas
       - What: qué
       - time: hora
       - is: es

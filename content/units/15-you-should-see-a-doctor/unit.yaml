@@ -71,8 +71,8 @@ lines:
     en: I have a headache, and my stomach hurts.
     es: Tengo dolor de cabeza y me duele el estómago.
     grammar: >-
-      Hay dos formas de quejarse. **I have a headache** lleva **a**. Con **hurts**, la parte del
-      cuerpo va primero y lleva **my**, no «el»: **my stomach hurts**.
+      Aquí tienes dos formas de decir qué te duele. **I have a headache** lleva **a**. Con
+      **hurts**, la parte del cuerpo va primero y lleva **my**, no «el»: **my stomach hurts**.
     pattern:
       - "**My** | stomach | hurts."
     pronunciation: >-
@@ -144,7 +144,7 @@ lines:
             Con **should** es un consejo: «deberías».
           tiles: "You | **should** | see | a doctor."
         - caption: >-
-            Con *he* o *she* nada lleva *-s*.
+            Con *he* o *she*, ni **should** ni el verbo llevan *-s*.
           tiles: "**He** | should | see | a doctor."
         - caption: >-
             Para preguntar, **should** salta al principio.
@@ -239,7 +239,7 @@ lines:
       - a: un, una
       - fever: fiebre
       - When: cuándo
-      - does: (marca la pregunta sobre él o ella)
+      - does: (marca la pregunta sobre él, ella o eso)
       - it: eso (la cosa de la que se habla)
       - hurt: doler
     exercises:
@@ -402,7 +402,7 @@ lines:
       - Only: solo, solamente
       - English: inglés
       - It: eso (la cosa de la que se habla)
-      - doesn't: no (con él o ella)
+      - doesn't: no (con él, ella o eso)
       - have: tener
       - to: que (en «tener que»)
       - be: ser, estar
@@ -470,7 +470,7 @@ lines:
     speaker: ana
     mood: smile
     en: Ask them to say it again. It worked for me.
-    es: Pídeles que lo repitan. A mí me funcionó.
+    es: Pídeles que la repitan. A mí me funcionó.
     grammar: >-
       «Pedirle a alguien que haga algo» es **ask**, la persona y **to** con el verbo. Es el mismo
       orden de *she wants me to work*.

@@ -63,7 +63,7 @@ lines:
             **Did** es igual para todas las personas.
           tiles: "Did | **she** | walk | home?"
         - caption: >-
-            Para negar, usa **didn't**. El verbo tampoco cambia.
+            Para negar, usa **didn't**. El verbo también va sin *-ed*.
           tiles: "She | **didn't** | walk | home."
         - caption: Funciona igual con otros verbos.
           tiles: "Did | you | **take** | my bag?"
@@ -127,7 +127,7 @@ lines:
             Responde con la misma palabra que abre la pregunta: **did**.
       - type: comprehension
         prompt: ¿Por qué tiene Ben la mochila de Ana?
-        answer: Las cambió a propósito.
+        answer: La tomó a propósito.
         wrong:
           Se confundió otra vez.: >-
             Esta vez no: **it wasn't a mistake**.
@@ -265,8 +265,8 @@ lines:
   - id: will-you
     speaker: ben
     mood: concerned
-    en: They miss you. Will you come back, or will you stay here?
-    es: Te extrañan. ¿Volverás o te quedarás aquí?
+    en: They miss you already. Will you come back, or stay here?
+    es: Ya te extrañan. ¿Volverás o te quedarás aquí?
     grammar: >-
       **Will** pone en futuro el verbo que sigue, y al preguntar va primero, como *can*. Ya viste
       **miss** como «perderse» algo; aquí es «extrañar».
@@ -275,18 +275,17 @@ lines:
     pronunciation: >-
       En una pregunta con dos opciones, el tono sube en la primera y baja en la segunda: arriba en
       **back**, abajo en **here**.
-    chunks: [or will you stay here, Will you come back, They miss you]
+    chunks: [or stay here, Will you come back, They miss you already]
     words:
       - They: ellos, ellas
       - miss: extrañar
       - you: te, ti
+      - already: ya
       - Will: (marca el futuro)
       - you: tú, usted
       - come: venir
       - back: de vuelta
       - or: o
-      - will: (marca el futuro)
-      - you: tú, usted
       - stay: quedarse
       - here: aquí
     exercises:
@@ -486,17 +485,17 @@ lines:
     speaker: ana
     mood: cute
     caption: Ana tarda un momento en contestar.
-    en: Say it again, please. I understood, but I loved it.
-    es: Dilo otra vez, por favor. Sí entendí, pero me encantó.
+    en: Say it again, please. I understood. I just loved it.
+    es: Dilo otra vez, por favor. Sí entendí. Es solo que me encantó.
     grammar: >-
       **Understood** es el pasado de *understand*. «Me encantó» empieza en inglés por quien lo
-      siente, y no olvida la cosa: **I loved it**.
+      siente, y necesita **it**: *I loved it*. **Just** da la única razón: «es solo que».
     pattern:
       - "**I** | loved | it."
     pronunciation: >-
       **Understood** lleva la fuerza al final y rima con *good*. **Loved** es una sola sílaba; pega
       su *d* a **it**: «láv-dit».
-    chunks: [but I loved it, I understood, "Say it again, please"]
+    chunks: [I just loved it, I understood, "Say it again, please"]
     words:
       - Say: decir
       - it: lo, la
@@ -504,8 +503,8 @@ lines:
       - please: por favor
       - I: yo
       - understood: entendí, entendió
-      - but: pero
       - I: yo
+      - just: solo, solamente
       - loved: me encantó, le encantó
       - it: lo, la
     exercises:
@@ -533,8 +532,8 @@ lines:
     en: I'll say it every day. Is this seat free?
     es: Lo diré todos los días. ¿Está libre este asiento?
     grammar: >-
-      Las promesas se hacen con **I'll**, aunque en español a veces uses el presente: «te lo digo
-      mañana». La pregunta ya la conoces: fue tu primera frase en inglés.
+      Las promesas suelen hacerse con **I'll**, aunque en español a veces uses el presente: «te lo
+      digo mañana». La pregunta ya la conoces: fue tu primera frase en inglés.
     pattern:
       - "**I'll** | say it | every day."
     pronunciation: >-
