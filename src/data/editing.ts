@@ -8,6 +8,7 @@ const publishProblemSchema = z.object({
     // Of the unit.
     "no_title",
     "unknown_story",
+    "untitled_story",
     "no_lines",
     "one_speaker",
     "no_dialogue_audio",
@@ -18,6 +19,7 @@ const publishProblemSchema = z.object({
     // Of a line.
     "line_id_taken",
     "no_speaker",
+    "unnamed_speaker",
     "no_text",
     "no_translation",
     "no_coach_audio",
@@ -30,6 +32,8 @@ const publishProblemSchema = z.object({
     "no_answer",
     "answer_not_in_choices",
     "repeated_choice",
+    "one_choice",
+    "unheard_dictation",
   ]),
   line_id: idSchema.optional(),
   exercise_id: idSchema.optional(),

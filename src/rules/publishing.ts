@@ -7,8 +7,8 @@ import { APOSTROPHES, chunkRange, writtenWords } from "./writtenWords";
 
 /** The stories and characters that exist, and the units already published. */
 type Surroundings = {
-  stories: { id: string }[];
-  characters: { id: string }[];
+  stories: { id: string; title: string }[];
+  characters: { id: string; name: string }[];
   units: { id: string; line_ids: string[] }[];
 };
 
@@ -28,11 +28,14 @@ const lacks = (records: { id: string }[], id: string) => !records.some((one) => 
 const asShown = (choice: string) =>
   choice.normalize("NFC").replace(APOSTROPHES, "'").replace(/\s+/g, " ").trim();
 
-function exerciseChecks({ type, prompt, answer, choices }: Exercise): Checks {
+function exerciseChecks(exercise: Exercise, line: DraftLine): Checks {
+  const { type, prompt, answer, choices, audio_url } = exercise;
   const isHeard = type === "dictation" || type === "voice_identify";
   const no_prompt = !isHeard && isBlank(prompt);
   if (type === "dictation" || type === "translation") {
-    return { no_prompt, no_answer: hasNoWords(answer) };
+    const no_answer = hasNoWords(answer);
+    const isSaid = audio_url !== null || chunkRange(line.text_en, answer) !== null;
+    return { no_prompt, no_answer, unheard_dictation: isHeard && !no_answer && !isSaid };
   }
   const shown = (choices ?? []).map(asShown);
   return {
@@ -40,6 +43,7 @@ function exerciseChecks({ type, prompt, answer, choices }: Exercise): Checks {
     no_answer: isBlank(answer),
     answer_not_in_choices: !isBlank(answer) && !choices?.includes(answer),
     repeated_choice: new Set(shown).size < shown.length,
+    one_choice: !isBlank(answer) && shown.length === 1,
   };
 }
 
@@ -60,6 +64,7 @@ function lineChecks(line: DraftLine, { characters }: Surroundings): Checks {
   return {
     no_speaker: line.character_id === null,
     unknown_character: line.character_id !== null && lacks(characters, line.character_id),
+    unnamed_speaker: characters.some(({ id, name }) => id === line.character_id && isBlank(name)),
     no_text,
     no_translation: isBlank(line.text_es),
     ...audioChecks(line),
@@ -78,7 +83,7 @@ function problemsOfLines(draft: DraftContent, surroundings: Surroundings): Publi
     return [
       ...failing({ line_id_taken, ...lineChecks(line, surroundings) }, { line_id: line.id }),
       ...line.exercises.flatMap((exercise) =>
-        failing(exerciseChecks(exercise), { line_id: line.id, exercise_id: exercise.id }),
+        failing(exerciseChecks(exercise, line), { line_id: line.id, exercise_id: exercise.id }),
       ),
     ];
   });
@@ -91,6 +96,7 @@ function unitChecks(draft: DraftContent, { stories, characters }: Surroundings):
   return {
     no_title: isBlank(draft.title_en) || isBlank(draft.title_es),
     unknown_story: lacks(stories, draft.story_id),
+    untitled_story: stories.some(({ id, title }) => id === draft.story_id && isBlank(title)),
     unknown_character: mentioned.some((id) => lacks(characters, id)),
     no_lines: draft.lines.length === 0,
     one_speaker: allLines((line) => line.character_id) && speakersOf(draft).length === 1,

@@ -118,6 +118,23 @@ test("exercises, words, relations and the order of lines can be edited", async (
   });
 });
 
+test("units swap places, even where they share a number", async ({ page, editor }) => {
+  const drafts = [
+    await seedDraft(editor, { level: "B1" }),
+    await seedDraft(editor, { level: "B1" }),
+  ];
+  const [first, second] = drafts.sort((a, b) => (a.id < b.id ? -1 : 1));
+  await openEditor(page, editor);
+  await button(page, "Ordenar").click();
+  await expect(button(page, `Mover arriba: ${first.title_en}`)).toBeDisabled();
+  await button(page, `Mover arriba: ${second.title_en}`).click();
+
+  await expect(text(page, new RegExp(`${first.title_en}|${second.title_en}`))).toHaveText([
+    `900. ${second.title_en}`,
+    `901. ${first.title_en}`,
+  ]);
+});
+
 test("another editor's unit is found by its words, and is read-only", async ({ page, editor }) => {
   const [unit] = course.units;
   await openEditor(page, editor);

@@ -74,7 +74,7 @@ export const choose = (page: Page, name: string) =>
   page.getByRole("radio", { name, exact: true }).click();
 export const goBack = (page: Page) => button(page, "Volver").click();
 export const confirm = (page: Page, name: string) =>
-  page.getByRole("dialog").last().getByRole("button", { name, exact: true }).click();
+  page.getByRole("dialog", { name: /^¿/ }).getByRole("button", { name, exact: true }).click();
 export const publishSwitch = (page: Page) => page.getByRole("switch", { name: /^Publicada/ });
 export const untilSaved = (page: Page) => expect(text(page, /^Guardado$/)).toBeVisible();
 

@@ -44,6 +44,7 @@ export const editor = {
     saved: ["Guardado", "Saved"],
     saving: ["Guardando…", "Saving…"],
     uploading: ["Subiendo archivos…", "Uploading files…"],
+    conflict: ["Hay dos versiones", "There are two versions"],
     unsent: ["Cambios sin enviar", "Changes not sent"],
     filesUnsent: ["Archivos sin subir", "Files not uploaded"],
     offline: ["Sin conexión", "No connection"],

@@ -72,7 +72,8 @@ export const editorLine = {
     no_prompt: ["Escribe la pregunta.", "Write the question."],
     no_answer: ["Escribe la respuesta.", "Write the answer."],
     repeated_choice: ["Hay dos opciones iguales.", "Two choices are the same."],
-    unheard: [
+    one_choice: ["Escribe al menos una opción incorrecta.", "Write at least one wrong choice."],
+    unheard_dictation: [
       "Esto no se dice en la línea. Cámbialo o agrega su audio.",
       "The line doesn't say this. Change it, or add its audio.",
     ],

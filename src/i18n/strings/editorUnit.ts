@@ -34,6 +34,7 @@ export const editorUnit = {
     no_speaker: ["Falta quién habla", "Needs a speaker"],
     no_translation: ["Falta la traducción", "Needs a translation"],
     no_coach_audio: ["Falta el audio", "Needs audio"],
+    chunk_not_in_line: ["Falta ajustar las partes", "Its chunks no longer fit"],
     exercise: ["Falta terminar un ejercicio", "An exercise is unfinished"],
     other: ["Hay algo que corregir", "Something needs fixing"],
     uploading: ["Subiendo…", "Uploading…"],
@@ -66,6 +67,7 @@ export const editorUnit = {
   problem: {
     no_title: ["Falta el título en inglés o en español.", "A title is missing."],
     unknown_story: ["Su historia ya no existe. Elige otra.", "Its story is gone. Choose another."],
+    untitled_story: ["A su historia le falta el título.", "Its story has no title."],
     no_lines: ["La unidad no tiene líneas.", "The unit has no lines."],
     one_speaker: ["Deben hablar al menos dos personajes.", "At least two characters must speak."],
     no_dialogue_audio: [
@@ -87,6 +89,10 @@ export const editorUnit = {
     unknown_character: [
       "El personaje de la línea {{number}} ya no existe.",
       "The speaker of line {{number}} no longer exists.",
+    ],
+    unnamed_speaker: [
+      "Al personaje de la línea {{number}} le falta el nombre.",
+      "The speaker of line {{number}} has no name.",
     ],
     line_id_taken: [
       "La línea {{number}} ya está en el curso. Elimínala y escríbela de nuevo.",
@@ -129,6 +135,14 @@ export const editorUnit = {
     answer_not_in_choices: [
       "En un ejercicio de la línea {{number}}, la respuesta no está entre las opciones.",
       "In an exercise of line {{number}}, the answer isn't among the choices.",
+    ],
+    one_choice: [
+      "Un ejercicio de la línea {{number}} tiene una sola opción.",
+      "An exercise of line {{number}} has only one choice.",
+    ],
+    unheard_dictation: [
+      "El dictado de la línea {{number}} pide algo que no se oye.",
+      "The dictation of line {{number}} asks for something that isn't heard.",
     ],
     repeated_choice: [
       "Un ejercicio de la línea {{number}} repite una opción.",

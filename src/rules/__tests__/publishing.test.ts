@@ -56,9 +56,23 @@ test.each([
   ["answer_not_in_choices", { answer: "be" }],
   ["answer_not_in_choices", { choices: null }],
   ["repeated_choice", { answer: "I'm", choices: ["I'm", "I’m "] }],
+  ["one_choice", { answer: "is", choices: ["is"] }],
+  ["unheard_dictation", { type: "dictation", choices: null, answer: "Is that seat free" }],
 ])("finds %s in an exercise", (code, changes) => {
   const draft = withFirstLine({ exercises: [anExercise("u-1", changes)] });
   expect(problemsOf(draft)).toEqual([{ code, line_id: "u-1", exercise_id: "u-1-quiz" }]);
+});
+
+test("a story needs a title, and a speaker a name", () => {
+  const [ana, ...others] = surroundings.characters;
+  const blanks = {
+    stories: surroundings.stories.map((story) => ({ ...story, title: "" })),
+    characters: [{ ...ana, name: " " }, ...others],
+  };
+  expect(publishProblems(aDraft("u"), { ...surroundings, ...blanks })).toEqual([
+    { code: "untitled_story" },
+    { code: "unnamed_speaker", line_id: "u-1" },
+  ]);
 });
 
 test("a line that was never recorded lacks only its coach audio", () => {

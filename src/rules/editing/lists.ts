@@ -7,8 +7,10 @@ export const changed = <T extends { id: string }>(
 export const without = <T extends { id: string }>(items: T[], id: string): T[] =>
   items.filter((item) => item.id !== id);
 
-/** Moves an item one place up (-1) or down (1), as far as the list goes. */
-export function moved<T extends { id: string }>(items: T[], id: string, step: -1 | 1): T[] {
+/** One place up or down. */
+export type Step = -1 | 1;
+
+export function moved<T extends { id: string }>(items: T[], id: string, step: Step): T[] {
   const from = items.findIndex((item) => item.id === id);
   const [item, neighbour] = [items[from], items[from + step]];
   if (!item || !neighbour) return items;

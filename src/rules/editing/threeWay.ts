@@ -5,7 +5,7 @@ import { isSameData } from "../merge";
 import { authored, groupsOf, isFields, isKeyedList, keyed, pick, type Fields } from "./shape";
 
 /** One record as it was last saved, as this window has it, and as another window has it. */
-export type Versions<T> = { base: T; mine: T; theirs: T };
+type Versions<T> = { base: T; mine: T; theirs: T };
 
 type Walk = { path: string[]; conflicts: Conflict[] };
 
@@ -20,7 +20,7 @@ const asFields = (value: unknown) => (isFields(value) ? value : {});
 const saysTheSame = (a: unknown, b: unknown) => a === b || isSameData(authored(a), authored(b));
 
 /** The longer text, where both were typed on from the base and one merely got further. */
-function furthestTyped({ base, mine, theirs }: Versions<unknown>): string | undefined {
+function furthestTyped({ base = "", mine, theirs }: Versions<unknown>): string | undefined {
   if (typeof base !== "string" || typeof mine !== "string" || typeof theirs !== "string") return;
   const [shorter, longer] = mine.length < theirs.length ? [mine, theirs] : [theirs, mine];
   return shorter.startsWith(base) && longer.startsWith(shorter) ? longer : undefined;
@@ -82,7 +82,7 @@ function mergeFields(versions: Versions<Fields>, walk: Walk): Fields {
 }
 
 /** Takes each window's changes. Where both changed one field, mine stands and theirs is listed. */
-export function mergeVersions<T extends Fields>(versions: Versions<T>) {
+export function mergeVersions(versions: Versions<Fields>) {
   const conflicts: Conflict[] = [];
-  return { merged: mergeFields(versions, { path: [], conflicts }) as T, conflicts };
+  return { merged: mergeFields(versions, { path: [], conflicts }), conflicts };
 }

@@ -5,7 +5,7 @@ import { isSameData } from "../merge";
 
 import { stillOpen } from "./conflicts";
 import { withDerivedParts } from "./derived";
-import { mergeVersions, type Versions } from "./threeWay";
+import { mergeVersions } from "./threeWay";
 
 type AnyRecord = Material[Kind];
 
@@ -37,22 +37,20 @@ const unnumbered = <T extends AnyRecord>(record: T): T =>
     ? { ...record, lines: record.lines.map((line) => ({ ...line, order: 0 })) }
     : record;
 
-function mergeRecords<T extends AnyRecord>({ base, mine, theirs }: Versions<T>) {
-  if (isSameData(mine, base)) return { merged: theirs, conflicts: [] };
-  if (isSameData(theirs, base)) return { merged: mine, conflicts: [] };
+function mergeRecords<T extends AnyRecord>({ saved, current }: WorkingCopy<T>, theirs: T) {
+  if (isSameData(current, saved)) return { merged: theirs, conflicts: [] };
+  if (isSameData(theirs, saved)) return { merged: current, conflicts: [] };
   const { merged, conflicts } = mergeVersions({
-    base: unnumbered(base),
-    mine: unnumbered(mine),
+    base: saved ? unnumbered(saved) : {},
+    mine: unnumbered(current),
     theirs: unnumbered(theirs),
   });
-  return { merged: settled(merged, [mine, theirs]), conflicts };
+  return { merged: settled(merged as T, [current, theirs]), conflicts };
 }
 
 /** This window's unsaved edits, carried over to a newer version of their record. */
 export function rebased<T extends AnyRecord>(copy: WorkingCopy<T>, newer: T): WorkingCopy<T> {
-  // Only this device can have made a record that it holds as new: the reply must have been lost.
-  const base = copy.saved ?? newer;
-  const { merged, conflicts } = mergeRecords({ base, mine: copy.current, theirs: newer });
+  const { merged, conflicts } = mergeRecords(copy, newer);
   return workingCopy(newer, merged, [...copy.conflicts, ...conflicts]);
 }
 

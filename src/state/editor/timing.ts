@@ -14,7 +14,7 @@ import type { AppThunk } from "@/state/thunk";
 import { editorThunk } from "./desk";
 import { editLine } from "./edits";
 import { saveEdits } from "./saving";
-import { selectDraft, selectLine } from "./selectors";
+import { selectDraft, selectIsMine, selectLine } from "./selectors";
 import { audioChecked } from "./slice";
 
 /** The scorer takes a line's text from the saved draft. */
@@ -55,6 +55,7 @@ const timeAudio = (line: DraftLine, key: MediaKey) =>
 /** Measures the word times of each recording that is new, or whose line was reworded. */
 export const timeWords = (unitId: string) =>
   editorThunk(async ({ dispatch, getState, shared }) => {
+    if (!selectIsMine(getState(), { kind: "drafts", id: unitId })) return;
     for (const line of selectDraft(getState(), unitId)?.lines ?? []) {
       for (const key of untimedAudioOf(line)) {
         await shared(`${line.id} ${key} ${line.text_en}`, () => dispatch(timeAudio(line, key)));

@@ -2,9 +2,11 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconBadge, Row } from "@/components/ui";
+import { moveUnit, selectNeighbour } from "@/state/editor/ordering";
 import { selectCopy, selectIsMine, selectStanding } from "@/state/editor/selectors";
-import { useAppSelector } from "@/state/hooks";
+import { useAppDispatch, useAppSelector } from "@/state/hooks";
 
+import { MoveButtons } from "../form/Reordering";
 import { Chevron } from "../form/Section";
 import { useEditorNavigation } from "../routes";
 
@@ -15,7 +17,9 @@ const BADGES = {
   conflict: { icon: "code-compare", tone: "cue" },
 } as const;
 
-export const DraftRow = memo(function DraftRow({ id }: { id: string }) {
+type Props = { id: string; isReordering: boolean };
+
+export const DraftRow = memo(function DraftRow({ id, isReordering }: Props) {
   const { t } = useTranslation();
   const navigation = useEditorNavigation();
   const copy = useAppSelector((state) => selectCopy(state, { kind: "drafts", id }));
@@ -30,9 +34,22 @@ export const DraftRow = memo(function DraftRow({ id }: { id: string }) {
       english={title_en !== ""}
       title={`${order}. ${title_en || t("editor.untitled")}`}
       detail={details.filter(Boolean).join(" · ")}
-      leading={<IconBadge {...BADGES[status]} size={40} />}
-      trailing={<Chevron />}
-      onPress={() => navigation.navigate("EditorUnit", { unitId: id })}
+      leading={!isReordering && <IconBadge {...BADGES[status]} size={40} />}
+      trailing={isReordering ? <MoveUnit id={id} name={title_en} /> : <Chevron />}
+      onPress={isReordering ? undefined : () => navigation.navigate("EditorUnit", { unitId: id })}
     />
   );
 });
+
+function MoveUnit({ id, name }: { id: string; name: string }) {
+  const dispatch = useAppDispatch();
+  const above = useAppSelector((state) => selectNeighbour(state, id, -1));
+  const below = useAppSelector((state) => selectNeighbour(state, id, 1));
+  return (
+    <MoveButtons
+      name={name}
+      canMove={(step) => (step < 0 ? above : below) !== undefined}
+      onMove={(step) => dispatch(moveUnit(id, step))}
+    />
+  );
+}

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 
 import { Text } from "@/components/ui";
 import { without } from "@/rules/editing/lists";
-import { chunkRange } from "@/rules/writtenWords";
 import { editExercises } from "@/state/editor/edits";
 import { useAppDispatch } from "@/state/hooks";
 
@@ -75,7 +74,6 @@ function Question({ line, exercise, form }: ExercisePlace & { form: ExerciseForm
   const { control, errorOf } = form;
   const { id, type, answer, audio_url, choices } = exercise;
   const isDictation = type === "dictation";
-  const isUnheard = isDictation && !audio_url && !chunkRange(line.text_en, answer);
   return (
     <FormCard>
       <Field
@@ -89,7 +87,7 @@ function Question({ line, exercise, form }: ExercisePlace & { form: ExerciseForm
         control={control}
         name="answer"
         hint={isDictation ? t("editor.hint.dictation") : undefined}
-        error={errorOf("no_answer") ?? (isUnheard ? t("editor.exercise.unheard") : undefined)}
+        error={errorOf("no_answer") ?? errorOf("unheard_dictation")}
         {...(!choices && ENGLISH_INPUT)}
       />
       {type === "translation" && (

@@ -17,7 +17,7 @@ export function WrongChoices({
 }) {
   const { t } = useTranslation();
   const canEdit = useCanEdit();
-  const repeated = errorOf("repeated_choice");
+  const error = errorOf("one_choice") ?? errorOf("repeated_choice");
   return (
     <FormCard title={t("editor.exercise.wrong")}>
       {wrong.map((row, index) => {
@@ -53,7 +53,7 @@ export function WrongChoices({
           </View>
         );
       })}
-      {repeated !== undefined && <Notice kind="error" message={repeated} />}
+      {error !== undefined && <Notice kind="error" message={error} />}
       {canEdit && (
         <ChipRow>
           <Chip

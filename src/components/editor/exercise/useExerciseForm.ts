@@ -13,6 +13,7 @@ import { useProblems } from "../unit/useProblems";
 export type ExercisePlace = { draft: Draft; line: DraftLine; exercise: Exercise };
 export type ExerciseForm = ReturnType<typeof useExerciseForm>;
 
+type Fault = "no_prompt" | "no_answer" | "unheard_dictation" | "one_choice" | "repeated_choice";
 type Values = Exercise & { wrong: WrongChoice[] };
 
 function withEdit(exercise: Exercise, { answer, wrong, ...rest }: Partial<Values>): Exercise {
@@ -33,7 +34,7 @@ export function useExerciseForm({ draft, line, exercise }: ExercisePlace) {
     control: useLiveForm<Values>({ ...exercise, wrong }, apply),
     wrong,
     setWrong: (choices: WrongChoice[]) => apply({ wrong: choices }),
-    errorOf: (wanted: "no_prompt" | "no_answer" | "repeated_choice") =>
+    errorOf: (wanted: Fault) =>
       problems.some(({ code }) => code === wanted) ? t(`editor.exercise.${wanted}`) : undefined,
   };
 }

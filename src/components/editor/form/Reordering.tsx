@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Chip, IconButton } from "@/components/ui";
+import type { Step } from "@/rules/editing/lists";
 
 type ToggleProps = { isOn: boolean; onChange: (isOn: boolean) => void };
 
@@ -17,23 +18,23 @@ export function ReorderToggle({ isOn, onChange }: ToggleProps) {
   );
 }
 
-type Props = { name: string; index: number; count: number; onMove: (step: -1 | 1) => void };
+type Props = { name: string; canMove: (step: Step) => boolean; onMove: (step: Step) => void };
 
 /** Buttons, unlike dragging, work with a keyboard and a screen reader too. */
-export function MoveButtons({ name, index, count, onMove }: Props) {
+export function MoveButtons({ name, canMove, onMove }: Props) {
   const { t } = useTranslation();
   return (
     <View style={styles.pair}>
       <IconButton
         icon="arrow-up"
         label={t("editor.moveUp", { name })}
-        disabled={index === 0}
+        disabled={!canMove(-1)}
         onPress={() => onMove(-1)}
       />
       <IconButton
         icon="arrow-down"
         label={t("editor.moveDown", { name })}
-        disabled={index === count - 1}
+        disabled={!canMove(1)}
         onPress={() => onMove(1)}
       />
     </View>

@@ -4,15 +4,23 @@ import { StyleSheet, View } from "react-native";
 import { Card, Icon, IconBadge, Row, Text, Touchable, type IconName } from "@/components/ui";
 import { space } from "@/theme";
 
+/** `children` is an action that stands beside it. */
+export function ListHeading({ title, children }: { title: string; children?: ReactNode }) {
+  return (
+    <View style={[styles.chips, styles.apart]}>
+      <Text variant="eyebrow" color="accent" role="heading">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
 /** A card of fields. */
 export function FormCard({ title, children }: { title?: string; children: ReactNode }) {
   return (
     <Card style={styles.card}>
-      {!!title && (
-        <Text variant="eyebrow" color="accent" role="heading">
-          {title}
-        </Text>
-      )}
+      {!!title && <ListHeading title={title} />}
       {children}
     </Card>
   );
@@ -62,6 +70,7 @@ export const ChipRow = ({ children }: { children: ReactNode }) => (
 const styles = StyleSheet.create({
   card: { gap: space.md },
   body: { padding: space.lg, paddingTop: space.xs, gap: space.md },
+  apart: { justifyContent: "space-between" },
   edgeToEdge: { marginHorizontal: -space.lg },
   chips: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PlaybackNotice } from "@/components/audio/PlaybackNotice";
@@ -12,29 +12,27 @@ import { CanEdit } from "../form/CanEdit";
 import { Conflicts } from "./Conflicts";
 import { SaveNotice, SaveStatus } from "./Saving";
 
-type Props = {
+type Props = Pick<ComponentProps<typeof Screen>, "footer" | "scrollRef" | "children"> & {
   /** The record that the screen edits. */
   address: Address;
   title: string;
   actions?: ReactNode;
-  footer?: ReactNode;
-  children: ReactNode;
 };
 
 /** A screen that saves as it is typed in, and says how that is going. */
-export function EditorScreen({ address, title, actions, footer, children }: Props) {
+export function EditorScreen({ address, title, actions, children, ...screen }: Props) {
   const isMine = useAppSelector((state) => selectIsMine(state, address));
   const header = (
     <TopBar exit="back" actions={actions}>
       <Text variant="heading" role="heading" numberOfLines={1}>
         {title}
       </Text>
-      {isMine && <SaveStatus />}
+      {isMine && <SaveStatus address={address} />}
     </TopBar>
   );
   return (
     <CanEdit value={isMine}>
-      <Screen inTabs header={header} footer={footer}>
+      <Screen inTabs header={header} {...screen}>
         {!isMine && <ReadOnlyNotice address={address} />}
         <SaveNotice />
         <Conflicts address={address} />

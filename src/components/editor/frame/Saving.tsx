@@ -1,14 +1,23 @@
 import { useTranslation } from "react-i18next";
 
 import { Chip, Notice, Text } from "@/components/ui";
+import type { Address } from "@/data/material";
 import { selectIsStorageFull } from "@/state/device/slice";
 import { discardEdits } from "@/state/editor/edits";
-import { selectSaveFailures, selectUnsaved, selectUploads } from "@/state/editor/selectors";
+import {
+  selectCopy,
+  selectSaveFailures,
+  selectUnsaved,
+  selectUploads,
+} from "@/state/editor/selectors";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import type { RootState } from "@/state/reducer";
 import { syncNow } from "@/state/sync/thunks";
 
-function selectStatus(state: RootState) {
+const WORTH_A_LOOK = ["conflict", "unsent", "filesUnsent"];
+
+function selectStatus(state: RootState, address: Address) {
+  if (selectCopy(state, address)?.conflicts.length) return "conflict";
   if (selectUnsaved(state).length > 0) {
     return selectSaveFailures(state).length > 0 ? "unsent" : "saving";
   }
@@ -17,11 +26,15 @@ function selectStatus(state: RootState) {
   return uploads.some(({ failure }) => failure) ? "filesUnsent" : "uploading";
 }
 
-export function SaveStatus() {
+export function SaveStatus({ address }: { address: Address }) {
   const { t } = useTranslation();
-  const status = useAppSelector(selectStatus);
+  const status = useAppSelector((state) => selectStatus(state, address));
   return (
-    <Text variant="small" color="muted" numberOfLines={1}>
+    <Text
+      variant="small"
+      color={WORTH_A_LOOK.includes(status) ? "polish" : "muted"}
+      numberOfLines={1}
+    >
       {t(`editor.save.${status}`)}
     </Text>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Chip, Row } from "@/components/ui";
 import type { DraftLine, Exercise } from "@/data/line";
 import type { Draft } from "@/data/unit";
-import { moved } from "@/rules/editing/lists";
+import { moved, type Step } from "@/rules/editing/lists";
 import { addExercise } from "@/state/editor/additions";
 import { editExercises } from "@/state/editor/edits";
 import { useAppDispatch } from "@/state/hooks";
@@ -30,7 +30,7 @@ export function ExercisesSection({ draft, line }: { draft: Draft; line: DraftLin
   const isUnfinished = ({ id }: Exercise) => problems.some(({ exercise_id }) => exercise_id === id);
   const open = (exerciseId: string) =>
     navigation.navigate("EditorExercise", { unitId: draft.id, lineId: line.id, exerciseId });
-  const move = ({ id }: Exercise, step: -1 | 1) =>
+  const move = ({ id }: Exercise, step: Step) =>
     dispatch(editExercises(line, (now) => moved(now, id, step)));
 
   function add(type: Exercise["type"]) {
@@ -56,8 +56,7 @@ export function ExercisesSection({ draft, line }: { draft: Draft; line: DraftLin
               isReordering ? (
                 <MoveButtons
                   name={nameOf(exercise)}
-                  index={index}
-                  count={exercises.length}
+                  canMove={(step) => index + step in exercises}
                   onMove={(step) => move(exercise, step)}
                 />
               ) : (

@@ -1,11 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/art/Avatar";
 import { Button, ListCard, Row, Text } from "@/components/ui";
 import type { Draft } from "@/data/unit";
-import { moved } from "@/rules/editing/lists";
+import { moved, type Step } from "@/rules/editing/lists";
 import { addLine } from "@/state/editor/additions";
 import { editDraft } from "@/state/editor/edits";
 import { useAppDispatch } from "@/state/hooks";
@@ -13,7 +12,7 @@ import { useAppDispatch } from "@/state/hooks";
 import { personIn, useCast } from "../cast/useCast";
 import { useCanEdit } from "../form/CanEdit";
 import { MoveButtons, ReorderToggle } from "../form/Reordering";
-import { Chevron } from "../form/Section";
+import { Chevron, ListHeading } from "../form/Section";
 import { useEditorNavigation } from "../routes";
 
 import { useLineStatus } from "./useLineStatus";
@@ -29,19 +28,16 @@ export function LineList({ draft }: { draft: Draft }) {
   const { id: unitId, lines } = draft;
 
   const open = (lineId: string) => navigation.navigate("EditorLine", { unitId, lineId });
-  const move = (lineId: string, step: -1 | 1) =>
+  const move = (lineId: string, step: Step) =>
     dispatch(editDraft(unitId, (now) => ({ ...now, lines: moved(now.lines, lineId, step) })));
 
   return (
     <>
-      <View style={styles.heading}>
-        <Text variant="eyebrow" color="accent" role="heading">
-          {t("editor.unit.lines")}
-        </Text>
+      <ListHeading title={t("editor.unit.lines")}>
         {canEdit && lines.length > 1 && (
           <ReorderToggle isOn={isReordering} onChange={setReordering} />
         )}
-      </View>
+      </ListHeading>
       {lines.length === 0 ? (
         <Text color="muted">{t("editor.unit.noLines")}</Text>
       ) : (
@@ -57,8 +53,7 @@ export function LineList({ draft }: { draft: Draft }) {
                 isReordering ? (
                   <MoveButtons
                     name={line.text_en}
-                    index={index}
-                    count={lines.length}
+                    canMove={(step) => index + step in lines}
                     onMove={(step) => move(line.id, step)}
                   />
                 ) : (
@@ -81,12 +76,3 @@ export function LineList({ draft }: { draft: Draft }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-  },
-});

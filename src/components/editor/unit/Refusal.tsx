@@ -40,11 +40,14 @@ function ProblemRow({ draft, problem }: { draft: Draft; problem: PublishProblem 
   const isOfCast = code === "unknown_character" && !lineId;
 
   function wayThere() {
+    const characterId = code === "unnamed_speaker" && draft.lines[number - 1]?.character_id;
+    if (characterId) return () => navigate("EditorCharacter", { unitId, characterId });
     if (lineId && exerciseId)
       return () => navigate("EditorExercise", { unitId, lineId, exerciseId });
     if (lineId) return () => navigate("EditorLine", { unitId, lineId });
     if (isOfCast) return () => navigate("EditorCast", { unitId });
     if (code === "unknown_story") return () => navigate("EditorDetails", { unitId });
+    if (code === "untitled_story") return () => navigate("EditorStories");
   }
 
   const onPress = wayThere();

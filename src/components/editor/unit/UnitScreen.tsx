@@ -1,6 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollView } from "react-native";
 
 import { FailureNotice, IconButton, Notice } from "@/components/ui";
 import type { Draft } from "@/data/unit";
@@ -32,7 +33,14 @@ function UnitForm({ draft }: { draft: Draft }) {
   const dispatch = useAppDispatch();
   const navigation = useEditorNavigation();
   const release = useRelease(draft);
+  const scroller = useRef<ScrollView>(null);
   const isPreviewing = release.action === "preview";
+
+  /** What comes of it is told at the top. */
+  function preview() {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+    void release.run("preview");
+  }
 
   async function remove() {
     await dispatch(deleteUnit(draft.id));
@@ -48,9 +56,10 @@ function UnitForm({ draft }: { draft: Draft }) {
           icon="eye"
           label={t("editor.preview.title")}
           disabled={release.isBusy}
-          onPress={() => release.run("preview")}
+          onPress={preview}
         />
       }
+      scrollRef={scroller}
     >
       <UnitCard draft={draft} release={release} />
       {release.isBusy && <Notice kind="waiting" message={t(`editor.busy.${release.action}`)} />}

@@ -11,7 +11,13 @@ import type { ColorName } from "@/theme";
 
 import { useProblems } from "./useProblems";
 
-const NAMED = ["no_text", "no_speaker", "no_translation", "no_coach_audio"] as const;
+const NAMED = [
+  "no_text",
+  "no_speaker",
+  "no_translation",
+  "no_coach_audio",
+  "chunk_not_in_line",
+] as const;
 
 function lackOf(problems: PublishProblem[]) {
   const named = NAMED.find((name) => problems.some(({ code }) => code === name));

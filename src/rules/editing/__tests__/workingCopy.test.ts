@@ -136,6 +136,13 @@ describe("two windows", () => {
     });
   });
 
+  it("that both hold a draft as new keep each other's lines", () => {
+    const [mine, theirs] = ["mine", "theirs"].map((id) => EDITS.add("", id)(BASE));
+    const { current, conflicts } = rebased(workingCopy(null, mine), theirs);
+    expect(current.lines.map(({ id }) => id)).toEqual(["l0", "l1", "l2", "mine", "theirs"]);
+    expect(conflicts).toEqual([]);
+  });
+
   it("that both closed unsent leave one set of edits", () => {
     const copy = combined(
       windowAfter(EDITS.title("", "Hi")),
