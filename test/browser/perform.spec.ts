@@ -15,9 +15,7 @@ const [unit] = course.units;
 const bensLines = linesOf(unit, "ben");
 
 const performancesOf = async (uid) =>
-  (await admin.db.collection(`users/${uid}/performances`).get()).docs.map((doc) =>
-    doc.data(),
-  );
+  (await admin.db.collection(`users/${uid}/performances`).get()).docs.map((doc) => doc.data());
 
 async function startAs(page, name) {
   await episode(page, 1).click();
@@ -85,7 +83,7 @@ test("acceptance 8: performing as Ben saves the conversation and opens unit 2", 
   await expect(episode(page, 1)).toHaveAccessibleName(/100%$/);
   await expect(episode(page, 2)).toHaveAccessibleName(/ 0%$/);
   await episode(page, 1).click();
-  await button(page, /^Ahora sé Ana/).click();
+  await button(page, /^Ahora actúa como Ana/).click();
   await expect(turnCard(page)).toContainText(unit.lines[0].text_en);
 });
 

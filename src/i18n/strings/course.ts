@@ -53,8 +53,8 @@ export const course = {
       "You passed “{{line}}”. Only its exercises are left.",
     ],
     failed: [
-      "«{{line}}» aún no pasa. Dila una vez más.",
-      "“{{line}}” hasn't passed yet. Say it once more.",
+      "Aún no apruebas «{{line}}». Dila una vez más.",
+      "You haven't passed “{{line}}” yet. Say it once more.",
     ],
     open: ["Ir a la línea", "Go to the line"],
   },

@@ -8,9 +8,12 @@ export const perform = {
   ],
   lines_one: ["{{count}} línea", "{{count}} line"],
   lines_other: ["{{count}} líneas", "{{count}} lines"],
-  begun: ["Sigue donde ibas: {{done}} de {{total}}", "Go on where you were: {{done}} of {{total}}"],
+  begun: [
+    "Sigue donde ibas: {{done}} de {{total}}",
+    "Pick up where you left off: {{done}} of {{total}}",
+  ],
   notReady: [
-    "Actuar se abre cuando dominas cada línea del episodio.",
+    "Podrás actuar cuando domines todas las líneas del episodio.",
     "Performing opens when you have mastered every line of the episode.",
   ],
   prompt: {

@@ -12,14 +12,14 @@ export const unit = {
   learn: ["Aprender líneas", "Learn lines"],
   perform: ["Actuar", "Perform"],
   performHint: ["Domina todas las líneas", "Master every line"],
-  resumeHere: ["Sigue aquí", "Go on here"],
+  resumeHere: ["Sigue aquí", "Continue here"],
   mark: {
     mastered: ["Dominada", "Mastered"],
     pending: ["Puntuación pendiente", "Score pending"],
     open: ["Por dominar", "Not mastered yet"],
   },
   lastPerformance: ["Tu última actuación", "Your latest performance"],
-  otherPart: ["Ahora sé {{name}}", "Now be {{name}}"],
+  otherPart: ["Ahora actúa como {{name}}", "Now play {{name}}"],
   otherPartDetail: [
     "Ya sabes sus líneas. Actúa la escena desde el otro lado.",
     "You already know the lines. Perform the scene from the other side.",
