@@ -22,7 +22,7 @@ const SLIP_TIPS: Record<Slip, string> = {
   sh: "En % va *shhh*, como al pedir silencio. Saca los labios y no toques el paladar con la lengua.",
   ch: "En % va la «ch» de «chico». Pega la lengua al paladar y suéltala de golpe.",
   j: "En % va una «ch» con voz. Pega la lengua al paladar y suéltala haciendo vibrar la garganta.",
-  y: "En % va una «i» rápida, como en «hielo». No toques el paladar con la lengua.",
+  y: "En % va una «i» rápida, como en «bien». No toques el paladar con la lengua.",
   th_voiced: "La *th* de % se parece a la «d» de «cada». Asoma la lengua entre los dientes.",
   th_voiceless: "La *th* de % es solo aire. Asoma la lengua entre los dientes y sopla suave.",
   h: "La *h* de % sí suena, pero no raspa. Abre la boca y echa aire, como al empañar un vidrio.",

@@ -43,8 +43,8 @@ const SOUNDS: [spellings: string, explanation: string][] = [
   ["l", "La «l» de «luna»; al final de sílaba suena más honda."],
   ["r ɹ", "Una «r» sin vibrar: la lengua se curva y no toca nada."],
   ["ɾ", "La «r» suave de «cara»."],
-  ["w", "La «u» de «huevo»."],
-  ["j", "La «i» de «hielo»."],
+  ["w", "Una «u» rápida, como en «cuatro», sin «g» delante."],
+  ["j", "La «i» de «bien»."],
 ];
 
 const EXPLANATIONS = new Map(

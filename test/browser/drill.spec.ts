@@ -78,10 +78,10 @@ test("a take made offline lets the learner go on, and is scored on reconnecting"
   await openFullLineDrill(page);
   await context.setOffline(true);
   await say(page, voiceOf(line));
-  await expect(page.getByText("Calificación pendiente")).toBeVisible();
+  await expect(page.getByText("Puntuación pendiente")).toBeVisible();
   await button(page, "Continuar").click();
   await passExercises(page, line.exercises);
-  await expect(page.getByRole("heading", { name: "Solo falta tu calificación" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Solo falta tu puntuación" })).toBeVisible();
 
   await context.setOffline(false);
   await expect(page.getByRole("heading", { name: "¡Línea dominada!" })).toBeVisible();

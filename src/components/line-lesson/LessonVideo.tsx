@@ -88,6 +88,6 @@ function Picture({ uri, playsAtOnce, onStatus }: PictureProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 16 / 9, borderRadius: radius.card, overflow: "hidden" },
+  frame: { aspectRatio: 1, borderRadius: radius.card, overflow: "hidden" },
   picture: { width: "100%", height: "100%" },
 });

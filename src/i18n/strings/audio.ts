@@ -9,7 +9,7 @@ export const audio = {
   notice: {
     unheard: ["No te escuchamos, intenta otra vez", "We couldn't hear you, try again"],
     allowed: ["Listo. Ahora mantén presionado y habla", "All set. Now hold and speak"],
-    denied: ["Falta el permiso del micrófono", "The microphone isn't allowed"],
+    denied: ["Falta el permiso del micrófono", "Microphone access is off"],
     unavailable: [
       "No pudimos abrir el micrófono. Revisa que esté conectado y que otra app no lo use.",
       "We couldn't open the microphone. Check that it's connected and that no other app is using it.",

@@ -31,11 +31,11 @@ export const lesson = {
   },
   mark: {
     mastered: ["¡Línea dominada!", "Line mastered!"],
-    waiting: ["Solo falta tu calificación", "Only your score is left"],
+    waiting: ["Solo falta tu puntuación", "Only your score is left"],
     unfinished: ["Esta línea queda para después", "This line can wait"],
     spoken: ["Pronunciación: {{score}} de 100", "Pronunciation: {{score}} out of 100"],
     pending: [
-      "Calificaremos tu grabación al conectarte",
+      "Puntuaremos tu grabación cuando te conectes",
       "We'll score your recording once you're online",
     ],
     unspoken: ["Falta aprobar la frase entera en voz alta", "Still to pass: the whole line, aloud"],
