@@ -10,6 +10,9 @@ import { dependencies } from "../package.json";
 const EXPORT = "artifacts/production/app";
 const OUTPUT = "src/components/settings/libraries.json";
 
+/** Firebase's client packages name the Apache licence without including it; this one has it. */
+const APACHE_PACKAGE = "node_modules/firebase-admin";
+
 const PACKAGE_FOLDER = /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/;
 const COPYRIGHT_LINE = /^[ \t]*Copyright (?:\([cC]\)|©|\d).*$/gm;
 
@@ -63,7 +66,8 @@ function groupOf(licence: string, all: Library[]) {
   const members = all.filter((library) => library.licence === licence);
   const namesWith = (field: keyof Library, value: string) =>
     sortedSet(members.filter((library) => library[field] === value).map(({ name }) => name));
-  const [terms = ""] = sortedSet(members.flatMap((library) => library.terms || [])).sort(
+  const borrowed = licence === "Apache-2.0" ? libraryIn(APACHE_PACKAGE).terms : "";
+  const [terms = borrowed] = sortedSet(members.flatMap((library) => library.terms || [])).sort(
     (a, b) => namesWith("terms", b).length - namesWith("terms", a).length,
   );
   const holders = [...new Set(members.map(({ copyright }) => copyright))].map((copyright) => ({
