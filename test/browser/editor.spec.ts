@@ -15,6 +15,7 @@ import {
   seedDraft,
   shippedLine,
   test,
+  untilSaved,
   upload,
 } from "../support/editor";
 import { admin, storedMedia } from "../support/emulators";
@@ -60,11 +61,17 @@ test("an editor builds a unit from nothing, and a learner masters and performs i
   test.slow();
   const voices = ["Hi. Is this seat free?", "I'm a student."].map(shippedLine).map(voiceOf);
   await openEditor(page, editor);
+  await button(page, "Historias").click();
+  await button(page, "Nueva historia").click();
+  await field(page, "Título").fill("Otro semestre");
+  await button(page, "Listo").click();
+  await goBack(page);
   await button(page, "Nueva unidad").click();
   await field(page, "Título en inglés").fill("A new classmate");
   await field(page, "Título en español").fill("Un compañero nuevo");
   await choose(page, "B2");
   await button(page, /^Detalles/).click();
+  await choose(page, "Otro semestre");
   await page.getByRole("switch", { name: /^Gratis/ }).click();
   await goBack(page);
 
@@ -85,7 +92,7 @@ test("an editor builds a unit from nothing, and a learner masters and performs i
   });
 
   await test.step("an uploaded line for a new character", async () => {
-    await button(page, "Agregar otra línea").click();
+    await button(page, "Otra línea").click();
     await button(page, "Agregar personaje").click();
     await button(page, "Personaje nuevo").click();
     await field(page, "Nombre").fill("Iñaki");
@@ -121,7 +128,7 @@ test("an editor builds a unit from nothing, and a learner masters and performs i
   await savePerformance(learner);
 });
 
-test("pasted text can be drilled and passed, and unpublishing keeps that progress", async ({
+test("pasted text is drilled and passed, and that progress outlasts edits and unpublishing", async ({
   page,
   editor,
   secondDevice,
@@ -133,7 +140,7 @@ test("pasted text can be drilled and passed, and unpublishing keeps that progres
   await field(page, "Texto en inglés").fill("\ufeff“Oh,\u00a0sor\u00adry…\nI’m A\u0301na.”");
   await button(page, /^Práctica por partes/).click();
   await expect(text(page, "«this seat» no está en la línea.")).toBeVisible();
-  await button(page, "Proponer partes").click();
+  await button(page, "Proponer").click();
   const voice = voiceOf(shippedLine("Oh, sorry! I'm Ana."));
   await upload(group(page, "Audio del coach"), voice);
   await expect.poll(async () => (await draftOf(editor)).lines[0].coach_audio_url).toMatch(/\.wav$/);
@@ -151,6 +158,22 @@ test("pasted text can be drilled and passed, and unpublishing keeps that progres
   await passDrill(learner, line, voice);
   await passExercises(learner, line.exercises);
   await expect.poll(() => recordsOf(account, "progress")).toMatchObject([{ mastered: true }]);
+
+  const published = async () => (await admin.db.doc(`units/${draft.id}`).get()).data();
+  const before = await published();
+  await field(page, "Título en español").fill("Perdón");
+  await button(page, "Ordenar").click();
+  await button(page, "Mover arriba: I'm a student.").click();
+  await button(page, "Mover abajo: I'm a student.").click();
+  await untilSaved(page);
+  expect(await published()).toEqual(before);
+  await button(page, "Publicar cambios").click();
+  await expect(text(page, "Los estudiantes ven esta versión")).toBeVisible();
+  expect(await published()).toEqual({
+    ...before,
+    title_es: "Perdón",
+    revision: expect.any(Number),
+  });
 
   await publishSwitch(page).click();
   await confirm(page, "Retirar");

@@ -30,7 +30,7 @@ test("the booth replaces the coach in lines, chunks and words, and warns of a wr
   const draft = await seedDraft(editor);
   const [first, second] = draft.lines;
   await openDraft(page, editor, draft);
-  await button(page, /^Cabina de grabación/).click();
+  await button(page, /^Cabina/).click();
   await button(page, "Coach Elena Grabadas: 0 de 2").click();
 
   await say(page, voiceOf(second));

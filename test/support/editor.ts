@@ -7,6 +7,7 @@ import { draftSchema, type Draft } from "@/data/unit";
 import { withdrawUnit } from "../../functions/src/course/publishing";
 import { fromRoot } from "../../dev/stack/environment";
 import { course } from "./course";
+import { aStory } from "./drafts";
 import { admin } from "./emulators";
 import { newAccount, signIn, test as base } from "./fixtures";
 import { button } from "./lesson";
@@ -36,7 +37,7 @@ export const fixture = (name: string) => fromRoot(`test/fixtures/editor/${name}`
 export const shippedLine = (text_en: string) =>
   course.units[0].lines.find((line) => line.text_en === text_en);
 
-/** Ana and Ben in two finished lines, at the very end of the course. */
+/** Ana and Ben in two finished lines, in a story of their own at the very end of the course. */
 export async function seedDraft({ uid }: Editor, fields: Partial<Draft> = {}) {
   const id = randomUUID();
   const lines = ["Hi. Is this seat free?", "I'm a student."].map((said, index) => ({
@@ -51,6 +52,7 @@ export async function seedDraft({ uid }: Editor, fields: Partial<Draft> = {}) {
     ...course.units[0],
     id,
     owner_id: uid,
+    story_id: id,
     title_en: `Unit ${id.slice(0, 8)}`,
     level: "B2",
     order: 900,
@@ -61,6 +63,7 @@ export async function seedDraft({ uid }: Editor, fields: Partial<Draft> = {}) {
     lines,
     ...fields,
   });
+  await admin.db.doc(`stories/${id}`).set(aStory(id, { v: draft.v, owner_id: uid }));
   await admin.db.doc(`drafts/${id}`).set(draft);
   return draft;
 }

@@ -69,7 +69,7 @@ export const editor = {
   },
   units: {
     add: ["Nueva unidad", "New unit"],
-    search: ["Buscar título o frase", "Search titles and lines"],
+    search: ["Buscar", "Search"],
     outOfDate: [
       "No pudimos actualizar la lista. Ves la copia de este dispositivo.",
       "We couldn't refresh the list. This is the device's copy.",

@@ -16,8 +16,8 @@ export const editorMedia = {
     ],
     unavailable: ["Esta versión no puede subir archivos", "This version can't upload files"],
     textOnly: [
-      "Puedes corregir y publicar textos, pero no agregar audio, video ni fotos.",
-      "You can correct and publish text, but not add audio, video or photos.",
+      "Puedes corregir y publicar textos, pero no agregar audio, video o fotos, ni publicar un diálogo con otras líneas o pausas.",
+      "You can correct and publish text, but not add audio, video or photos, nor publish a dialogue with other lines or pauses.",
     ],
   },
   refusal: {
@@ -72,7 +72,7 @@ export const editorMedia = {
     saysMore: ["Se oyen palabras de más.", "It has extra words."],
   },
   booth: {
-    title: ["Cabina de grabación", "Recording booth"],
+    title: ["Cabina", "Booth"],
     summary: ["Graba una línea tras otra", "Record one line after another"],
     intro: [
       "¿A quién le das voz? Cada grabación reemplaza a la anterior. La del coach también suena en las partes y en las palabras.",

@@ -15,7 +15,7 @@ export const wordingOf = (text: string): string =>
     .join(" ");
 
 /** All that the dialogue's audio is made from. */
-export const dialogueRecipeOf = ({ lines }: Draft): string =>
+export const dialogueRecipeOf = ({ lines }: Pick<Draft, "lines">): string =>
   lines.map((line) => `${line.character_audio_url} ${line.caption_es !== ""}`).join();
 
 /** Word times hold only for the words they were measured on. Without them, new ones are due. */

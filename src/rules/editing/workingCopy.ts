@@ -28,8 +28,12 @@ export function workingCopy<T extends AnyRecord>(
 const settled = <T extends AnyRecord>(record: T, sources: AnyRecord[]): T =>
   isDraft(record) ? { ...record, ...withDerivedParts(record, sources.filter(isDraft)) } : record;
 
-export const edited = <T extends AnyRecord>(copy: WorkingCopy<T>, record: T): WorkingCopy<T> =>
-  workingCopy(copy.saved, settled(record, [copy.current]), copy.conflicts);
+/** It runs on each keystroke, so it leaves it to the save to notice an edit that was taken back. */
+export function edited<T extends AnyRecord>(copy: WorkingCopy<T>, record: T): WorkingCopy<T> {
+  if (record === copy.current) return copy;
+  const current = settled(record, [copy.current]);
+  return { ...copy, current, conflicts: stillOpen(current, copy.conflicts) };
+}
 
 /** A line's number follows from its place, so a new one is no edit to that line. */
 const unnumbered = <T extends AnyRecord>(record: T): T =>

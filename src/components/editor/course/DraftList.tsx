@@ -10,6 +10,7 @@ import { useAppSelector } from "@/state/hooks";
 
 import { ReorderToggle } from "../form/Reordering";
 import { ListHeading } from "../form/Section";
+import { useSelectorInFront } from "../frame/useSelectorInFront";
 
 import { DraftRow } from "./DraftRow";
 
@@ -27,7 +28,7 @@ function byStory(drafts: Draft[]) {
 export function DraftList({ search }: { search: string }) {
   const { t } = useTranslation();
   const stories = useAppSelector(selectStories);
-  const all = useAppSelector(selectDrafts);
+  const all = useSelectorInFront(selectDrafts);
   const canReorder =
     useAppSelector((state) => all.some(({ id }) => selectNeighbour(state, id, 1))) && search === "";
   const [isReordering, setReordering] = useState(false);

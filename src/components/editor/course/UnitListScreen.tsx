@@ -25,7 +25,9 @@ export function UnitListScreen({ navigation }: EditorScreenProps<"EditorUnits">)
       onPress={() => navigation.navigate("EditorStories")}
     />
   );
-  const create = () => navigation.navigate("EditorUnit", { unitId: dispatch(addUnit()) });
+  // The second tap of a double tap finds this screen already left.
+  const create = () =>
+    navigation.isFocused() && navigation.navigate("EditorUnit", { unitId: dispatch(addUnit()) });
   return (
     <Screen
       inTabs

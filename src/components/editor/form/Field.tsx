@@ -1,6 +1,7 @@
 import { useState, type ComponentProps } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
 import { TextField } from "@/components/ui";
 import { isSameData } from "@/rules/merge";
@@ -11,6 +12,9 @@ import { isFieldName } from "./fieldNames";
 
 /** Generous for a lesson, and small enough that a unit stays far within its document's 1 MiB. */
 const MAX_LENGTH = { line: 300, paragraph: 1000 };
+
+/** A phone's field grows with its text by itself; a browser's has to be told to. */
+const GROWING = Platform.select({ web: { fieldSizing: "content" } as object });
 
 type InputProps = Partial<ComponentProps<typeof TextField>>;
 
@@ -37,7 +41,11 @@ function Input({ name, label, hint, ...input }: InputProps & { name: string }) {
       readOnly={!canEdit}
       maxLength={max}
       {...input}
-      style={[input.style, !canEdit && { backgroundColor: colors.page, borderColor: colors.track }]}
+      style={[
+        input.style,
+        input.multiline && GROWING,
+        !canEdit && { backgroundColor: colors.page, borderColor: colors.track },
+      ]}
       error={input.value?.length === max ? t("editor.atLimit", { max }) : input.error}
     />
   );

@@ -72,5 +72,11 @@ const styles = StyleSheet.create({
   body: { padding: space.lg, paddingTop: space.xs, gap: space.md },
   apart: { justifyContent: "space-between" },
   edgeToEdge: { marginHorizontal: -space.lg },
-  chips: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
+  chips: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
 });

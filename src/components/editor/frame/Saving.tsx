@@ -30,11 +30,7 @@ export function SaveStatus({ address }: { address: Address }) {
   const { t } = useTranslation();
   const status = useAppSelector((state) => selectStatus(state, address));
   return (
-    <Text
-      variant="small"
-      color={WORTH_A_LOOK.includes(status) ? "polish" : "muted"}
-      numberOfLines={1}
-    >
+    <Text variant="small" color={WORTH_A_LOOK.includes(status) ? "polish" : "muted"}>
       {t(`editor.save.${status}`)}
     </Text>
   );

@@ -7,6 +7,8 @@ import { selectDraft, selectFetchFailure, selectHasMaterial } from "@/state/edit
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { syncNow } from "@/state/sync/thunks";
 
+import { useSelectorInFront } from "./useSelectorInFront";
+
 /** Holds a screen back until this device has the course's drafts. */
 export function WithMaterial({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
@@ -38,7 +40,7 @@ type WithDraftProps = { unitId: string; children: (draft: Draft) => ReactNode };
 /** `children` gives nothing if the part of the draft that it shows is gone. */
 export function WithDraft({ unitId, children }: WithDraftProps) {
   const { t } = useTranslation();
-  const draft = useAppSelector((state) => selectDraft(state, unitId));
+  const draft = useSelectorInFront((state) => selectDraft(state, unitId));
   return (
     (draft && children(draft)) ?? (
       <Screen inTabs header={<TopBar exit="back" />}>

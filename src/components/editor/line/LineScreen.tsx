@@ -57,6 +57,7 @@ function LinePage({ draft, line }: { draft: Draft; line: DraftLine }) {
     <Button
       icon={next ? "arrow-right" : "plus"}
       label={t(next ? "editor.line.next" : "editor.line.addAnother")}
+      disabled={!next && line.text_en === ""}
       onPress={() => navigation.setParams({ lineId: next?.id ?? dispatch(addLine(draft.id)) })}
     />
   );

@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
     marginRight: -space.md,
   },
   word: { minWidth: 88, maxWidth: "100%" },
-  gloss: { flexGrow: 1, flexBasis: 168, flexDirection: "row", alignItems: "center" },
+  gloss: { flexGrow: 1, flexBasis: 200, flexDirection: "row", alignItems: "center" },
   fill: { flex: 1 },
 });

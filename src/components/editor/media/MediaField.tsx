@@ -55,4 +55,4 @@ export function MediaField({ mediaKey, timing, fallback, ...field }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: space.xs } });
+const styles = StyleSheet.create({ field: { gap: space.xs, paddingVertical: space.xs } });

@@ -70,7 +70,7 @@ export function LineList({ draft }: { draft: Draft }) {
           tone="soft"
           icon="plus"
           label={t("editor.line.add")}
-          onPress={() => open(dispatch(addLine(unitId)))}
+          onPress={() => navigation.isFocused() && open(dispatch(addLine(unitId)))}
         />
       )}
     </>
