@@ -10,7 +10,6 @@ export function DownloadRow({ unitIds }: { unitIds: string[] }) {
   const download = useDownload(unitIds);
   if (!download) return null;
   const { status, icon, title, detail, percent, advance, undo } = download;
-  const isOffer = status === "none";
   return (
     <View>
       <Row
@@ -18,18 +17,16 @@ export function DownloadRow({ unitIds }: { unitIds: string[] }) {
         titleVariant="strong"
         detail={detail}
         detailColor={status === "failed" ? "wrong" : "muted"}
-        leading={<IconBadge icon={icon} size={38} />}
-        trailing={undo && status !== "done" && <IconButton icon="xmark" tone="quiet" {...undo} />}
-        onPress={isOffer ? advance?.onPress : undefined}
+        leading={percent === null && <IconBadge icon={icon} size={38} />}
+        onPress={status === "none" ? advance?.onPress : undefined}
       />
-      {percent !== null && (
-        <View style={styles.progress}>
-          <ProgressBar label={title} percent={percent} />
-        </View>
-      )}
-      {advance && !isOffer && (
-        <View style={styles.action}>
-          <Chip {...advance} />
+      {undo && status !== "done" && (
+        <View style={styles.controls}>
+          <View style={[styles.fill, advance && styles.atStart]}>
+            {percent !== null && <ProgressBar label={title} percent={percent} />}
+            {advance && <Chip {...advance} />}
+          </View>
+          <IconButton icon="xmark" tone="quiet" {...undo} />
         </View>
       )}
     </View>
@@ -37,6 +34,12 @@ export function DownloadRow({ unitIds }: { unitIds: string[] }) {
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: space.lg, paddingBottom: space.lg },
-  action: { alignItems: "flex-end", paddingHorizontal: space.lg, paddingBottom: space.xs },
+  controls: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginTop: -space.sm,
+    paddingLeft: space.lg,
+  },
+  fill: { flex: 1 },
+  atStart: { alignItems: "flex-start" },
 });

@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { Button, Notice, Screen, Text } from "@/components/ui";
+import { Button, Notice, Text } from "@/components/ui";
 import { useEpisodeNumber } from "@/hooks/useCourse";
 import { useCourseNavigation } from "@/hooks/useCourseNavigation";
 import { selectUnitToContinue } from "@/state/course/resume";
 import { useAppSelector } from "@/state/hooks";
 
-import { PaywallHero } from "./PaywallHero";
+import { Benefits } from "./Benefits";
+import { PaywallFrame } from "./PaywallFrame";
 
 /** Paying skips no episode, so this says which performance comes first. */
 export function CourseOpen() {
@@ -16,10 +17,7 @@ export function CourseOpen() {
   const number = useEpisodeNumber(next?.id ?? "");
   const label = next ? t("perform.saved.goTo", { number }) : t("perform.saved.backToCourse");
   return (
-    <Screen
-      hero={<PaywallHero />}
-      footer={<Button label={label} onPress={() => moveOnTo(next?.id)} />}
-    >
+    <PaywallFrame footer={<Button label={label} onPress={() => moveOnTo(next?.id)} />}>
       <Text variant="display" role="heading">
         {t("paywall.open.title")}
       </Text>
@@ -29,6 +27,7 @@ export function CourseOpen() {
           {t("paywall.open.first", { number, title: next.title_en })}
         </Text>
       )}
-    </Screen>
+      <Benefits />
+    </PaywallFrame>
   );
 }

@@ -2,11 +2,11 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ScrollView } from "react-native";
 
-import { Button, Screen, Text } from "@/components/ui";
+import { Button, Text } from "@/components/ui";
 import { space } from "@/theme";
 
 import { Benefits } from "./Benefits";
-import { PaywallHero } from "./PaywallHero";
+import { PaywallFrame } from "./PaywallFrame";
 import { PurchaseNotice } from "./PurchaseNotice";
 import { usePurchase } from "./usePurchase";
 
@@ -21,8 +21,7 @@ export function Offer() {
   }, [news, price.failure]);
 
   return (
-    <Screen
-      hero={<PaywallHero />}
+    <PaywallFrame
       scrollRef={scroll}
       footer={
         <>
@@ -49,7 +48,7 @@ export function Offer() {
       <View style={styles.terms}>
         <PurchaseNotice news={news} price={price} />
       </View>
-    </Screen>
+    </PaywallFrame>
   );
 }
 

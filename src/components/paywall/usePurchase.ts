@@ -23,7 +23,9 @@ export function usePurchase() {
   );
   const { run, isBusy } = useTask(async (deal: Deal) => {
     setLatest({ deal });
-    setLatest({ deal, outcome: await dispatch(DEALS[deal]()) });
+    const outcome = await dispatch(DEALS[deal]());
+    // An unconfirmed payment is settled in the background, and `earlier` follows it.
+    if (outcome !== "unconfirmed") setLatest({ deal, outcome });
   });
 
   const obstacle: PurchaseOutcome | null = !billing ? "unavailable" : !isOnline ? "offline" : null;

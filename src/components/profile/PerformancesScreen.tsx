@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from "react-native";
 import { PlaybackNotice } from "@/components/audio/PlaybackNotice";
 import { IconBadge, ListCard, Loading, Message, Screen, TopBar } from "@/components/ui";
 import type { Performance } from "@/data/learner";
+import { usePlayer } from "@/hooks/usePlayer";
 import { useAppSelector } from "@/state/hooks";
 import { selectHasLibrary } from "@/state/learner/selectors";
 import { selectPerformances } from "@/state/performances/selectors";
@@ -21,6 +22,7 @@ export function PerformancesScreen() {
   const { t } = useTranslation();
   const hasLibrary = useAppSelector(selectHasLibrary);
   const performances = useAppSelector(selectPerformances);
+  const hasPlaybackFailed = usePlayer().retry !== null;
   const empty = (
     <Message
       picture={<IconBadge icon="masks-theater" size={96} />}
@@ -32,7 +34,7 @@ export function PerformancesScreen() {
     <Screen
       fixed
       header={<TopBar exit="back" title={t("profile.performances.title")} />}
-      footer={<PlaybackNotice />}
+      footer={hasPlaybackFailed && <PlaybackNotice />}
     >
       <FlatList
         data={performances}

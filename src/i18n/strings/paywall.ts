@@ -33,7 +33,7 @@ export const paywall = {
       "Your payment is pending. Once the store approves it, tap “Restore purchase”.",
     ],
     unconfirmed: [
-      "Falta confirmar tu pago. No pagues otra vez: el curso se abrirá solo al confirmarlo.",
+      "Falta confirmar tu pago. No pagues otra vez: el curso se abrirá en cuanto se confirme.",
       "Your payment is yet to be confirmed. Don't pay again: the course will then open by itself.",
     ],
     cancelled: [

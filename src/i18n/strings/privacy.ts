@@ -53,7 +53,7 @@ export const privacy = {
     title: ["Borrar tus datos", "Erasing your data"],
     text: [
       "En Perfil, toca «Eliminar cuenta». Tus datos se borran de este dispositivo al instante, de los otros cuando abras la app con conexión, y del servidor en 30 días como máximo. Solo queda la referencia de tu compra, ya sin relación contigo, para que puedas restaurarla.",
-      "In Profile, tap “Delete account”. Your data leaves this device at once, your others when you open the app online, and the server within 30 days. Only the reference to your purchase stays, no longer linked to you, so that you can restore it.",
+      "In Profile, tap “Delete account”. Your data leaves this device at once, your other devices when you open the app online, and the server within 30 days. Only the reference to your purchase stays, no longer linked to you, so that you can restore it.",
     ],
   },
 } as const satisfies Strings;
