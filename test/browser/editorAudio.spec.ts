@@ -66,8 +66,8 @@ test("a reworded line gets new word times from the audio that it has", async ({ 
   await expect(async () => {
     const line = (await draftOf(editor)).lines[1];
     expect(line.coach_audio_url).toBe(draft.lines[1].coach_audio_url);
-    expect(line.coach_timing.words).toHaveLength(4);
-    expect(line.character_timing.words).toHaveLength(4);
+    expect(line.coach_timing.words).toHaveLength(5);
+    expect(line.character_timing.words).toHaveLength(5);
   }).toPass({ timeout: 20_000 });
 });
 

@@ -66,7 +66,7 @@ export const hint = {
   voice_label: ["Por ejemplo: Voz grave y pausada.", "In Spanish, such as “Voz grave y pausada”."],
   facts: [
     "Un dato por renglón. Aparecen en su página al actuar esta unidad.",
-    "In Spanish, one fact to a row. They reach their page once this unit is performed.",
+    "In Spanish, one fact per line. They reach their page once this unit is performed.",
   ],
   caption_es: [
     "Lo que pasa antes de la línea: «Ben toma una mochila».",
@@ -78,11 +78,11 @@ export const hint = {
   ],
   pattern: [
     "Una fila por renglón: **Is** | this seat | free?",
-    "One row of tiles to a row: **Is** | this seat | free?",
+    "One row of tiles per line: **Is** | this seat | free?",
   ],
   chunks: [
     "Una por renglón, en el orden en que se practican.",
-    "One to a row, in the order they are drilled.",
+    "One per line, in the order they are drilled.",
   ],
   is_name: ["Los nombres no tienen tarjeta", "Names get no card"],
   dictation: [
@@ -91,7 +91,7 @@ export const hint = {
   ],
   alternatives: [
     "Una por renglón. Las contracciones ya se aceptan.",
-    "One to a row. Contractions are already accepted.",
+    "One per line. Contractions are already accepted.",
   ],
   explanation_es: ["Se muestra después de responder.", "In Spanish. It's shown after answering."],
 } as const satisfies Strings;

@@ -86,7 +86,7 @@ export const editorMedia = {
       coach: ["Despacio y con claridad", "Slowly and clearly"],
       character: ["Como en una conversación", "As in a conversation"],
     },
-    current: ["Escuchar el audio actual", "Listen to the present audio"],
+    current: ["Escuchar el audio actual", "Listen to the current audio"],
     skip: ["Saltar esta línea", "Skip this line"],
   },
 } as const satisfies Strings;

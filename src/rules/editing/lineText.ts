@@ -8,7 +8,7 @@ import { blankExercise } from "./exercises";
 import { proposedChunks, proposedDictation } from "./proposals";
 
 /** Takes out what a word processor adds and the eye cannot see. Its quotes and dashes stay. */
-export const plainText = (text: string): string =>
+const plainText = (text: string): string =>
   text
     .replace(/\p{Cf}/gu, "")
     .replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize("NFKC"))
