@@ -32,7 +32,7 @@ export const startApp = (): AppThunk => async (dispatch, _getState, services) =>
   dispatch(watchSurroundings());
   const rows = await deviceTables(services.storage).load();
   dispatch(deviceLoaded(rows));
-  await dispatch(switchAccount(rows.session.current ?? null));
+  if (rows.session.current) await dispatch(switchAccount(rows.session.current));
   services.backend.accounts.watch(async (identity) => {
     await dispatch(switchAccount(identity));
     await dispatch(forgetDeletedAccounts());

@@ -6,6 +6,7 @@ import type { Performance } from "@/data/learner";
 import type { Unit } from "@/data/unit";
 import { localDay } from "@/rules/days";
 import { withPracticeOn, withStanding, withUnitCompleted } from "@/rules/learner";
+import { performanceKeyOf } from "@/rules/performanceKey";
 import { selectUnitSummaries } from "@/state/course/selectors";
 import { userChange } from "@/state/learner/changes";
 import type { RootState } from "@/state/reducer";
@@ -42,7 +43,7 @@ export const savePerformance = ({ unit, characterId, samples, lineTimes }: Conve
       user_id: uid,
       unit_id: unit.id,
       character_id: characterId,
-      audio_url: `users/${uid}/performances/${id}.wav`,
+      audio_url: performanceKeyOf(uid, id),
       duration_s: Math.round(durationMs(samples) / 1000),
       peaks: peaksOf(samples),
       line_times: lineTimes,

@@ -18,11 +18,11 @@ import { bestTakeMade, takeSettled } from "./slice";
 export type Take = Omit<PendingTake, "chunk_index">;
 
 /** A take that outlasts the drill's wait is not sent twice: the queue joins its request. */
-export const requestScore = ({ id, unit_id, line_id, range, audio_path }: Take) =>
+export const requestScore = ({ id, unit_id, line_id, range, audio_path }: Take, wav?: Uint8Array) =>
   accountThunk(({ getState, remote, local, scoreRequests }) =>
     scoreRequests(id, async () => {
       const draft = selectIsPreview(getState());
-      const wav_base64 = fromByteArray(await local.files.readBytes(audio_path));
+      const wav_base64 = fromByteArray(wav ?? (await local.files.readBytes(audio_path)));
       const request: TakeRequest = { unit_id, line_id, range, draft, wav_base64 };
       return remote.call("scoreTake", request, takeScoreSchema.nullable());
     }),
@@ -58,8 +58,10 @@ export const recordAttempt = (take: PendingTake, of: { unit: Unit; line: Line },
     const { unit_id, range, ...fields } = take;
     const attempt = { v: FORMAT_VERSION, user_id: uid, score, ...fields } as const;
     const progress = range ? [] : progressChange(getState(), of, (p) => withScore(p, score));
-    await dispatch(commit([...progress, { kind: "attempts", id: take.id, data: attempt }]));
-    if (!range) await dispatch(keepIfBest(take, score));
+    await Promise.all([
+      dispatch(commit([...progress, { kind: "attempts", id: take.id, data: attempt }])),
+      range ? null : dispatch(keepIfBest(take, score)),
+    ]);
   });
 
 /** Takes it off the queue. This comes last, so that a kill before it only repeats the scoring. */

@@ -17,7 +17,7 @@ import { accountTask, accountThunk } from "@/state/thunk";
 import { discardUnusedTakes, recordAttempt, requestScore, settleTake, type Take } from "./scoring";
 import { lateScoreSeen, takeLeftPending, takeRecorded, takeSent } from "./slice";
 
-/** With the saving before it, the learner never waits longer than 8 s. */
+/** Leaves a second to spare, so that the learner never waits longer than 8 s. */
 const PATIENCE_MS = 7_000;
 
 export type TakeOutcome =
@@ -36,31 +36,47 @@ type Recording = {
   samples: Samples;
 };
 
-const scoreNow = (take: Take) =>
+/** For tidying that no score should wait on. If it fails, the next start makes up for it. */
+const unawaited = (work: Promise<unknown>) => void work.catch(() => null);
+
+const scoreNow = (take: Take, wav: Uint8Array, canWait: boolean) =>
   accountThunk(async ({ dispatch, getState }): Promise<TakeOutcome> => {
-    if (!selectIsOnline(getState())) throw new Failure("offline");
-    const patience = { milliseconds: PATIENCE_MS, message: new Failure("busy") };
-    const result = await pTimeout(dispatch(requestScore(take)), patience);
-    return result ? { status: "scored", path: take.audio_path, result } : { status: "silent" };
+    const path = take.audio_path;
+    try {
+      if (!selectIsOnline(getState())) throw new Failure("offline");
+      const patience = { milliseconds: PATIENCE_MS, message: new Failure("busy") };
+      const result = await pTimeout(dispatch(requestScore(take, wav)), patience);
+      return result ? { status: "scored", path, result } : { status: "silent" };
+    } catch (error) {
+      if (canWait && error instanceof Failure && error.isTemporary)
+        return { status: "pending", path };
+      return { status: "refused", failure: failureKindOf(error) };
+    }
   });
 
-const scoreOrQueue = (take: PendingTake, recording: Recording) =>
-  accountThunk(async ({ dispatch, getState, local, wake }): Promise<TakeOutcome> => {
+const scoreWord = (take: Take, wav: Uint8Array) =>
+  accountThunk(async ({ dispatch, local }) => {
+    const scoring = dispatch(scoreNow(take, wav, false));
+    await local.files.write(take.audio_path, wav);
+    return scoring;
+  });
+
+/** The take is saved as pending while it travels, so a kill at any later point loses nothing. */
+const scoreOrQueue = (take: PendingTake, wav: Uint8Array, recording: Recording) =>
+  accountThunk(async ({ dispatch, getState, local, wake }) => {
     dispatch(takeSent(take));
+    const scoring = dispatch(scoreNow(take, wav, !selectIsPreview(getState())));
+    await local.files.write(take.audio_path, wav);
     await local.tables.set("pendingTakes", { [take.id]: take });
-    const outcome = await dispatch(scoreNow(take)).catch((error): TakeOutcome => {
-      const canWait = error instanceof Failure && error.isTemporary && !selectIsPreview(getState());
-      if (canWait) return { status: "pending", path: take.audio_path };
-      return { status: "refused", failure: failureKindOf(error) };
-    });
+    const outcome = await scoring;
+    const settle = () => dispatch(settleTake(take));
     if (outcome.status === "scored") {
-      await dispatch(recordAttempt(take, recording, outcome.result.score));
-    }
-    if (outcome.status === "pending") {
+      unawaited(dispatch(recordAttempt(take, recording, outcome.result.score)).then(settle));
+    } else if (outcome.status === "pending") {
       dispatch(takeLeftPending(take));
       wake("scores");
     } else {
-      await dispatch(settleTake(take));
+      unawaited(settle());
     }
     // A refusal may mean a refund or an edit that this device has not heard of.
     if (outcome.status === "refused") wake("refresh");
@@ -82,14 +98,14 @@ export const submitTake = (recording: Recording) =>
     const previous = getState().takes.latest[slot];
     try {
       dispatch(takeRecorded({ slot, path: audio_path }));
-      await dispatch(discardUnusedTakes([previous]));
-      await local.files.write(audio_path, encodeWav(samples));
+      const wav = encodeWav(samples);
       const outcome = await dispatch(
         chunkIndex === null
-          ? scoreNow(take)
-          : scoreOrQueue({ ...take, chunk_index: chunkIndex }, recording),
+          ? scoreWord(take, wav)
+          : scoreOrQueue({ ...take, chunk_index: chunkIndex }, wav, recording),
       );
       if ("path" in outcome) await dispatch(commit(practiceChange(getState())));
+      unawaited(dispatch(discardUnusedTakes([previous])));
       return outcome;
     } catch (error) {
       return { status: "refused", failure: failureKindOf(error) };
