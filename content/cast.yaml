@@ -6,7 +6,7 @@ characters:
     story: mochila
     role: Estudiante nueva
     look: { head: longBangs, skin: "d08b5b", clothes: "ffcf77" }
-    voice: { base: slt, formants: 1.04, pitch: 210 }
+    voice: { base: slt, pitch: 205 }
     voice_label: Voz joven y clara
     sample: Hi! I'm Ana. Nice to meet you.
   ben:
@@ -38,21 +38,21 @@ characters:
     story: cafe
     role: Dueña del café
     look: { head: grayBun, skin: "ae5d29", clothes: "e78276", hair: "e8e1e1", glasses: glasses }
-    voice: { base: slt, formants: 0.94, pitch: 160 }
+    voice: { base: slt, formants: 0.93, pitch: 158 }
     voice_label: Voz cálida y madura
     sample: Good morning! I'm Grace. Come in.
   kate:
     name: Kate
     story: cinco-minutos
     role: Jefa de Daniel
-    look: { head: mediumBangs2, skin: "ffdbb4", clothes: "e279c7", hair: "b58143" }
+    look: { head: mediumBangs2, skin: "d08b5b", clothes: "e279c7", hair: "724133" }
     voice: { base: rms, formants: 1.18, pitch: 185 }
     voice_label: Voz firme
-    sample: Hello. I'm Kate. I have five minutes.
+    sample: Hello. I'm Kate. I work with Daniel.
 coaches:
   elena:
     look: { head: bun, skin: "edb98a", clothes: "e279c7", lowered: 3 }
-    voice: { base: slt, pitch: 178 }
+    voice: { base: slt, formants: 0.98, pitch: 178 }
   marco:
     look: { head: short5, skin: "d08b5b", clothes: "ffcf77", glasses: glasses4 }
     voice: { base: rms, pitch: 104 }

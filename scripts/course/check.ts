@@ -11,7 +11,7 @@ function fileNamed(argument: string): string {
   const named = path.resolve(process.env.INIT_CWD ?? "", argument);
   const isFolder = statSync(named, { throwIfNoEntry: false })?.isDirectory();
   const file = isFolder ? path.join(named, "unit.yaml") : named;
-  if (!existsSync(file)) throw new CourseError([{ file, line: 1, cause: "there is no such file" }]);
+  if (!existsSync(file)) throw new CourseError([{ file, cause: "there is no such file" }]);
   return file;
 }
 

@@ -5,7 +5,10 @@ import path from "node:path";
 import { promisify } from "node:util";
 
 /** Runs a system program with no shell between, and returns what it printed. */
-export async function run(program: "flite" | "praat" | "ffmpeg", args: string[]): Promise<string> {
+export async function run(
+  program: "festival" | "flite" | "praat" | "ffmpeg",
+  args: string[],
+): Promise<string> {
   try {
     return (await promisify(execFile)(program, args)).stdout;
   } catch (cause) {

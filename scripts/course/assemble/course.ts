@@ -3,8 +3,9 @@ import type { Character } from "@/data/catalog";
 import { MOODS } from "@/data/line";
 
 import { builtCourseSchema, type BuiltCourse } from "../builtCourse";
-import type { Shelf } from "../media/shelf";
+import { Shelf } from "../media/shelf";
 import { createStudio, type Studio } from "../media/studio";
+import { CourseError } from "../source/mistake";
 import type { CourseSource } from "../source/readCourse";
 import { scriptOf } from "../speech/script";
 import { assembleUnit } from "./unit";
@@ -62,4 +63,11 @@ export async function assembleCourse(source: CourseSource, shelf: Shelf): Promis
     course: builtCourseSchema.parse({ stories: source.stories, characters, drafts }),
     portraits,
   };
+}
+
+/** The same from the media that is already built, so that no system program is needed. */
+export function assembleAsBuilt(source: CourseSource, content: string): Promise<Assembly> {
+  const cause = "the YAML has changed since the last build; run `npm run course:build`";
+  const refuse = () => Promise.reject(new CourseError([{ file: content, cause }]));
+  return assembleCourse(source, new Shelf(content, refuse));
 }

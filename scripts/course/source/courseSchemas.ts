@@ -42,7 +42,7 @@ const lookSchema = z.strictObject({
 export type Look = z.infer<typeof lookSchema>;
 
 const voiceSchema = z.strictObject({
-  /** One of flite's voices. */
+  /** One of the CMU ARCTIC speakers whom flite and Festival model. */
   base: z.enum(["slt", "rms", "awb"]),
   /** Above 1 the speaker sounds smaller, and below it larger. */
   formants: number.min(0.8).max(1.3).default(1),

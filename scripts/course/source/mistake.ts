@@ -5,10 +5,11 @@ export type Path = readonly PropertyKey[];
 /** Something wrong in a document, at the value that `at` leads to. */
 export type Flaw = { at: Path; cause: string };
 
-export type Mistake = { file: string; line: number; cause: string };
+/** A recording has no line. */
+export type Mistake = { file: string; line?: number; cause: string };
 
 const describe = ({ file, line, cause }: Mistake) =>
-  `${path.relative(process.cwd(), file)}:${line}: ${cause}`;
+  `${path.relative(process.cwd(), file)}${line ? `:${line}` : ""}: ${cause}`;
 
 export class CourseError extends Error {
   readonly mistakes: Mistake[];

@@ -3,7 +3,7 @@ import type { Span } from "@/data/basics";
 import { isVowel, mainVowelAt } from "../phonetics/phones";
 import { splitAfter, type ScriptWord } from "./script";
 
-// flite's voices are nearly level and never rise, so each phrase gets a tune drawn by rule: small
+// The engines are nearly level and never rise, so each phrase gets a tune drawn by rule: small
 // steps down over its accents, then a clear fall or rise from the last one.
 
 /** Semitones above the middle of the speaker's range. */
@@ -18,7 +18,8 @@ type Beat = Pick<ScriptWord, "accent" | "pause" | "tune"> & {
 };
 
 const SUNG_CONSONANT = /^(M|N|NG|L|R)$/;
-const FIRST_PEAK = 3;
+const PEAK = 3;
+const STRONG_PEAK = 5;
 const STEP_DOWN = 0.7;
 const FLOOR = -4.5;
 const QUESTION_TOP = 7;
@@ -49,8 +50,8 @@ function beatsOf(script: ScriptWord[], phoneSpans: Span[]): Beat[] {
 }
 
 function leadIn(accents: Beat[], height: number): PitchPoint[] {
-  return accents.flatMap(({ vowel }, i): PitchPoint[] => {
-    const peak = Math.max(1, height - i * STEP_DOWN);
+  return accents.flatMap(({ vowel, accent }, i): PitchPoint[] => {
+    const peak = accent === "strong" ? STRONG_PEAK - 1 : Math.max(1, height - i * STEP_DOWN);
     return [
       [vowel.start_ms, peak - 1.5],
       [within(vowel, 0.8), peak],
@@ -69,10 +70,10 @@ function ending(nucleus: Beat, last: Beat, isFinal: boolean): PitchPoint[] {
   const approach = vowel.start_ms - 70;
   // With nothing after it, the accented vowel needs most of its length for the glide.
   const turn = within(vowel, last.sungEnd - vowel.end_ms < 120 ? 0.2 : 0.5);
-  if (isFinal && last.tune === "rise") {
+  if (last.tune === "rise") {
     return [[approach, -0.5], ...glide([turn, -1.5], [last.sungEnd, QUESTION_TOP])];
   }
-  const peak = nucleus.accent === "strong" || last.tune === "exclaim" ? 5 : 3;
+  const peak = nucleus.accent === "strong" || last.tune === "exclaim" ? STRONG_PEAK : PEAK;
   return [[approach, 0.5], ...glide([turn, peak], [last.sungEnd, isFinal ? FLOOR : -1.5])];
 }
 
@@ -84,7 +85,7 @@ function phraseMelody(phrase: Beat[], isFinal: boolean): PitchPoint[] {
   const isSubdued = nucleus.accent === "strong" || last.tune === "rise";
   return [
     [phrase[0]!.start, 0],
-    ...leadIn(earlier, isSubdued ? FIRST_PEAK / 2 : FIRST_PEAK),
+    ...leadIn(earlier, isSubdued ? PEAK / 2 : PEAK),
     ...ending(nucleus, last, isFinal),
   ];
 }

@@ -3,7 +3,14 @@ import { wordKey, writtenWords } from "@/rules/writtenWords";
 import { lookUp, type Said } from "../phonetics/lookUp";
 import type { World } from "../source/courseFlaws";
 import type { Delivery, LineSource } from "../source/unitSchema";
-import { BE, JOINED_AFTER_COMMA, LIGHT_WORDS, PRONOUNS, QUESTION_WORD } from "./wordClasses";
+import {
+  BE,
+  JOINED_AFTER_COMMA,
+  LIGHT_WORDS,
+  PRONOUNS,
+  QUESTION_WORD,
+  TRAILING_AFTER_COMMA,
+} from "./wordClasses";
 
 export type Tune = "fall" | "exclaim" | "rise";
 
@@ -12,7 +19,7 @@ export type ScriptWord = {
   said: Said[];
   accent: "none" | "plain" | "strong";
   pause: "none" | "comma" | "sentence";
-  /** That of its sentence. */
+  /** That of its phrase. */
   tune: Tune;
   /** A writer gave these phones for this place, so no weak form replaces them. */
   isFixed: boolean;
@@ -56,7 +63,8 @@ function markSentence(sentence: Token[], tune: Tune, stress: string[], world: Wo
   const phrases = phrasesOf(sentence);
   const tag = phrases.length > 1 && phrases.at(-1)!.length === 1 ? sentence.at(-1)! : undefined;
   // "Hi, Ana" and "Again, please" trail off in one breath.
-  const trails = tag && (tag.key === "please" || Object.hasOwn(world.cast.characters, tag.key));
+  const trails =
+    tag && (TRAILING_AFTER_COMMA.has(tag.key) || Object.hasOwn(world.cast.characters, tag.key));
   const runsOn = tag && (trails || JOINED_AFTER_COMMA.has(tag.key)) ? sentence.at(-2) : undefined;
 
   const accentOf = (token: Token, following: Token[]): ScriptWord["accent"] => {
@@ -69,12 +77,18 @@ function markSentence(sentence: Token[], tune: Tune, stress: string[], world: Wo
     if (token === sentence.at(-1)) return "sentence";
     return COMMA.test(token.after) && token !== runsOn ? "comma" : "none";
   };
-  return phrases.flatMap((phrase) =>
+  const tuneOfPhrase = (phrase: Token[], next: Token[] | undefined): Tune => {
+    if (!next || phrase.at(-1) === runsOn) return tune;
+    // "Tea, or coffee?" rises on its first choice.
+    if (next[0]!.key === "or" && sentence.at(-1)!.after.includes("?")) return "rise";
+    return tune === "rise" ? "fall" : tune;
+  };
+  return phrases.flatMap((phrase, p) =>
     phrase.map((token, i) => ({
       said: token.said,
       accent: accentOf(token, phrase.slice(i + 1)),
       pause: pauseAfter(token),
-      tune,
+      tune: tuneOfPhrase(phrase, phrases[p + 1]),
       isFixed: token.isFixed,
     })),
   );

@@ -9,17 +9,17 @@ import type { Span } from "@/data/basics";
 
 import { inScratch, run } from "../programs";
 import type { Voice } from "../source/courseSchemas";
-import { sayWithFlite } from "./flite";
+import { say, type Engine } from "./engine";
+import { festivalSlt } from "./festival";
+import { flite } from "./flite";
 import { melodyOf, type PitchPoint } from "./melody";
 import { splitAfter, type ScriptWord } from "./script";
 
-/** How much longer than flite's own speech each manner is. */
-const PACES = { acting: 1.08, teaching: 1.2, single_word: 1.3 };
-/** Brings the quicker voices to the pace of rms. */
-const BASE_PACES: Record<Voice["base"], number> = { rms: 1, slt: 1.08, awb: 1.08 };
+/** How much longer than an engine's own speech each manner is. */
+const PACES = { acting: 1.06, teaching: 1.16, single_word: 1.3 };
 
 const SENTENCE_PAUSE_MS = 450;
-/** The breath and the release around a sentence, which lie outside flite's times for it. */
+/** The breath and the release around a sentence, which lie outside an engine's times for it. */
 const EDGE_MS = 120;
 
 export type Speech = { script: ScriptWord[]; voice: Voice; pace: keyof typeof PACES };
@@ -32,14 +32,16 @@ const mapSpan = (span: Span, change: (ms: number) => number): Span => ({
   end_ms: change(span.end_ms),
 });
 
-/** Says the sentences one by one, since flite leaves no time to breathe between them. */
+/** Says the sentences one by one, since the engines leave no time to breathe between them. */
 async function sayPlainly({ script, voice, pace }: Speech) {
+  // A recogniser understands Festival's slt better than flite's in sentences, but not in lone words.
+  const engine = voice.base === "slt" && script.length > 1 ? festivalSlt : flite(voice.base);
   // Raising the formants speeds the audio up by the same ratio.
-  const stretch = PACES[pace] * BASE_PACES[voice.base] * voice.formants;
+  const stretch = PACES[pace] * voice.formants;
   const parts: { samples: Samples; at: number }[] = [];
   const phones: Span[] = [];
   for (const sentence of splitAfter(script, ({ pause }) => pause === "sentence")) {
-    const said = await sayWithFlite(sentence, voice.base, stretch);
+    const said = await say(engine, sentence, stretch);
     const [start, end] = [said.phones[0]!.start_ms, said.phones.at(-1)!.end_ms];
     const from = Math.max(0, start - EDGE_MS);
     const shift = (phones.at(-1)?.end_ms ?? 0) + SENTENCE_PAUSE_MS * voice.formants - start;

@@ -16,3 +16,6 @@ export const QUESTION_WORD = /^((and|but|so|then) )?(what|where|when|who|whose|w
 
 /** Written after a comma at the end of a sentence, and said with no pause. */
 export const JOINED_AFTER_COMMA = setOf("too either");
+
+/** The same, and with no accent either. The characters' names count too. */
+export const TRAILING_AFTER_COMMA = setOf("please everyone mom dad sir neighbor");
