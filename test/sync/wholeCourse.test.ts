@@ -2,15 +2,25 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { unitOf } from "@/rules/publishingUnit";
+import { chunkRange } from "@/rules/writtenWords";
 import { selectDeck, selectDueCount } from "@/state/cards/selectors";
 import { selectUnitToContinue } from "@/state/course/resume";
 import { selectUnit, selectUnitAccess, selectUnitProgress } from "@/state/course/selectors";
 import { openUnit } from "@/state/course/thunks";
 import { selectLevel } from "@/state/learner/selectors";
+import { passExercise } from "@/state/learner/thunks";
+import { submitTake } from "@/state/takes/thunks";
 
 import course from "../../content/built/course.json";
-import { entitlementOf, master, perform, signedInPhone } from "./support/learner";
-import { simulatedWorld } from "./support/world";
+import {
+  entitlementOf,
+  master,
+  newLearner,
+  perform,
+  sayLine,
+  signedInPhone,
+} from "./support/learner";
+import { simulatedWorld, takeWorth } from "./support/world";
 
 test("a learner masters and performs every unit in order, and reaches A2 after unit 12", async () => {
   const world = Object.assign(simulatedWorld(), { units: course.drafts.map(unitOf) });
@@ -42,4 +52,35 @@ test("a learner masters and performs every unit in order, and reaches A2 after u
   assert.equal(selectUnitToContinue(state), undefined);
   assert.deepEqual(levels, [...Array(11).fill("A1"), ...Array(5).fill("A2")]);
   assert.equal(selectLevel(state), "A2");
+});
+
+test("the course's longest line, at 10 s a step, is mastered in at most 12 writes", async (t) => {
+  const stepsOf = ({ line }) => line.chunks.length + line.exercises.length;
+  const [{ unit, line }] = course.drafts
+    .map(unitOf)
+    .flatMap((each) => each.lines.map((one) => ({ unit: each, line: one })))
+    .sort((a, b) => stepsOf(b) - stepsOf(a));
+  const sayChunk = (chunk: string, chunkIndex: number) =>
+    submitTake({
+      unit,
+      line,
+      range: chunkRange(line.text_en, chunk),
+      chunkIndex,
+      samples: takeWorth(90),
+    });
+  const { world, server, phone } = await newLearner();
+  const before = server.writes;
+
+  for (const step of [
+    ...line.chunks.map(sayChunk),
+    sayLine(unit, line, 90),
+    ...line.exercises.map(({ id }) => passExercise({ unit, line, exerciseId: id })),
+  ]) {
+    await phone.do(step);
+    await world.wait(10_000);
+  }
+
+  assert.ok((await server.recordsOf("ana", "progress"))[0].mastered);
+  t.diagnostic(`${server.writes - before} writes`);
+  assert.ok(server.writes - before <= 12);
 });

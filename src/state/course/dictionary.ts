@@ -10,7 +10,7 @@ import { selectUnitAccess, selectUnitSummaries } from "./selectors";
 import { loadUnit } from "./thunks";
 
 /** Every word of the course. It is fetched again only after something has been published. */
-export const loadDictionary = () =>
+const loadDictionary = () =>
   accountThunk(async ({ dispatch, getState, remote, services }): Promise<DictionaryEntry[]> => {
     const file = courseFiles(services.files).dictionary;
     const revisions = selectUnitSummaries(getState()).map(({ id, revision }) => [id, revision]);

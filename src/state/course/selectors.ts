@@ -45,7 +45,7 @@ export const selectUnitAccess = (state: RootState, unitId: string): UnitAccess |
 /** The same counts give the same object, so one line's progress redraws only its own unit. */
 const stableProgress = weakMapMemoize(unitProgress);
 
-export const selectProgressByUnit = createSelector(
+const selectProgressByUnit = createSelector(
   [selectUnitSummaries, selectProgressByLine, selectCompletedUnitIds, selectIsPreview],
   (units, progress, completed, isPreview): Record<string, UnitProgress> =>
     Object.fromEntries(

@@ -1,8 +1,6 @@
-import type { z } from "zod";
-
 import type { AuthProblem } from "@/services/backend";
 import { selectPreferences } from "@/state/device/slice";
-import { accountThunk, type AppThunk } from "@/state/thunk";
+import type { AppThunk } from "@/state/thunk";
 
 import { switchAccount } from "./switchAccount";
 
@@ -36,7 +34,3 @@ export const signOut =
       dispatch(switchAccount(null)),
     ]);
   };
-
-/** Calls a Cloud Function as the signed-in account. Rejects with a `Failure`. */
-export const call = <T>(name: string, data: unknown, schema: z.ZodType<T>) =>
-  accountThunk(({ remote }) => remote.call(name, data, schema));
