@@ -1,7 +1,15 @@
 import { drillSteps } from "@/rules/drill";
 
+import { recordingFile } from "../speech/recordings";
 import { course, expect, recordButton, say, silence, test, voiceOf } from "../support";
-import { button, drillPrompt, openLesson, passDrill, passExercises } from "../support/lesson";
+import {
+  button,
+  drillPrompt,
+  openLesson,
+  passDrill,
+  passExercises,
+  voiceOfWords,
+} from "../support/lesson";
 
 const { lines } = course.units[0];
 const line = lines.find(({ text_en }) => text_en === "I'm a student.");
@@ -49,10 +57,9 @@ test("the wrong sentence fails, silence is no attempt, and «Omitir» comes afte
   page,
 }) => {
   const [first, second] = drillSteps(line);
-  async function sayAnotherLine() {
-    await say(page, voiceOf(otherLine));
-    await expect(page.getByRole("img", { name: /^[1-6]?\d de 100$/ })).toBeVisible();
-  }
+  const isTake = (response) => response.request().postData()?.includes("wav_base64") ?? false;
+  const sayAnotherLine = () =>
+    Promise.all([page.waitForResponse(isTake), say(page, voiceOf(otherLine))]);
 
   await openFullLineDrill(page);
   await sayAnotherLine();
@@ -65,10 +72,25 @@ test("the wrong sentence fails, silence is no attempt, and «Omitir» comes afte
   await sayAnotherLine();
   await sayAnotherLine();
   await expect(button(page, "Escuchar despacio")).toBeVisible();
+  await expect(page.getByRole("img", { name: /^[1-6]?\d de 100$/ })).toBeVisible();
   await expect(button(page, /^(Omitir|Continuar)$/)).toBeHidden();
   await sayAnotherLine();
   await button(page, "Omitir").click();
   await expect(drillPrompt(page, second.text)).toBeVisible();
+});
+
+test("a slipped sound still passes, and earns its tip", async ({ page }) => {
+  await openFullLineDrill(page, lines[0]);
+  await say(page, recordingFile("Hi. Is this sit free?"));
+  await expect(page.getByText("¡Aprobado!")).toBeVisible();
+  await expect(page.getByText(/^La «i» de seat es larga y tensa\. Sonríe/)).toBeVisible();
+  await expect(button(page, "seat: se puede pulir")).toBeVisible();
+
+  await button(page, "Practicar «seat»").click();
+  await expect(drillPrompt(page, "seat")).toBeVisible();
+  await say(page, await voiceOfWords(lines[0], { from: 3, to: 4 }));
+  await expect(drillPrompt(page, lines[0].text_en)).toBeVisible();
+  await expect(button(page, "Continuar")).toBeVisible();
 });
 
 test("a take made offline lets the learner go on, and is scored on reconnecting", async ({

@@ -40,6 +40,18 @@ test("acceptance 3: the breakdown shows each word's gloss and play button", asyn
   await expect(page.getByText("No se pudo reproducir el audio.")).toBeHidden();
 });
 
+test("a grammar video plays", async ({ page }) => {
+  const line = lines.find(({ grammar_video_url }) => grammar_video_url);
+  await openLesson(page, line);
+  await button(page, /^Video/).click();
+  const video = page.getByRole("dialog").locator("video");
+  await expect.poll(() => video.evaluate((element) => element.currentTime)).toBeGreaterThan(0.5);
+  expect(await video.evaluate((element) => element.videoWidth)).toBeGreaterThan(0);
+  await expect(page.getByRole("progressbar", { name: "Cargando…" })).toBeHidden();
+  await button(page, "Volver a la lección").click();
+  await expect(video).toHaveCount(0);
+});
+
 test("acceptance 6: dictation forgives the full stop, but not «Im student»", async ({ page }) => {
   const line = lines.find(({ text_en }) => text_en === "I'm a student.");
   const [dictation, ...others] = line.exercises;
