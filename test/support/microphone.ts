@@ -9,7 +9,8 @@ import { decodeClip } from "../../scripts/course/media/decode";
 import { captureFile } from "./chromium";
 
 declare global {
-  var microphoneTrack: (MediaStreamTrack & { stats?: { totalFramesDuration: number } }) | undefined;
+  var microphoneTrack:
+    (MediaStreamTrack & { stats?: { deliveredFramesDuration: number } }) | undefined;
 }
 
 /** The path of a WAV or MP3 file, or the bytes of a WAV. */
@@ -47,7 +48,7 @@ export async function untilSpoken(page: Page, clip: Clip, startTake: () => Promi
   await page.waitForFunction(
     (ms) =>
       microphoneTrack?.readyState === "ended" ||
-      (microphoneTrack?.stats?.totalFramesDuration ?? 0) >= ms,
+      (microphoneTrack?.stats?.deliveredFramesDuration ?? 0) >= ms,
     durationMs(take),
     { polling: 50, timeout: 0 },
   );
