@@ -8,7 +8,7 @@ import { createStudio, type Studio } from "../media/studio";
 import { CourseError } from "../source/mistake";
 import type { CourseSource } from "../source/readCourse";
 import { scriptOf } from "../speech/script";
-import { assembleUnit } from "./unit";
+import { assembleUnit, compressionFor } from "./unit";
 
 /** By person, coaches included, and then by mood. */
 type Portraits = Record<string, Record<string, MediaKey>>;
@@ -58,7 +58,11 @@ export async function assembleCourse(source: CourseSource, shelf: Shelf): Promis
   const characters = await Promise.all(
     Object.keys(source.cast.characters).map((id) => assembleCharacter(id, portraits, studio)),
   );
-  const drafts = await Promise.all(source.units.map((unit) => assembleUnit(unit, studio)));
+  const drafts = await Promise.all(
+    source.units.map((unit) =>
+      assembleUnit(unit, createStudio(shelf, source, compressionFor(unit))),
+    ),
+  );
   return {
     course: builtCourseSchema.parse({ stories: source.stories, characters, drafts }),
     portraits,

@@ -18,7 +18,7 @@ function recordingOf(part: Part, { line, unit }: StagedLine): string | null {
 function lineClip(part: Part, speech: Speech, staged: StagedLine) {
   const { line, studio } = staged;
   // Perform joins the characters' lines with the learner's, and a phone can do that only with WAV.
-  const format = part === "character" ? "wav" : "mp3";
+  const format = part === "character" ? "wav" : undefined;
   const file = recordingOf(part, staged);
   return file ? studio.recording(file, line.en, format) : studio.speech(speech, format);
 }

@@ -1,11 +1,18 @@
 import { FORMAT_VERSION } from "@/data/basics";
 import { mediaPlayedBy, type DraftContent } from "@/rules/publishingUnit";
 
+import type { Compression } from "../media/audio";
 import type { Studio } from "../media/studio";
 import type { UnitFolder } from "../source/readCourse";
 import { speakersOf } from "../source/unitSchema";
 import { assembleLine } from "./line";
 import { stageLine } from "./stage";
+
+/** A word costs about 25 KB over all its clips, and a unit's download must stay within 3 MB. */
+const MOST_WORDS_AT_FULL_RATE = 120;
+
+export const compressionFor = ({ lines }: UnitFolder): Compression =>
+  lines.flatMap((line) => line.words).length > MOST_WORDS_AT_FULL_RATE ? "small_mp3" : "mp3";
 
 export async function assembleUnit(unit: UnitFolder, studio: Studio): Promise<DraftContent> {
   const lines = await Promise.all(

@@ -11,14 +11,14 @@ import { takeFromRecording } from "../speech/recording";
 import { synthesize, type Speech } from "../speech/synthesize";
 import { withWeakForms } from "../speech/weakForms";
 import { film, type Screenplay } from "../video/film";
-import { audioRecipe, type AudioFormat } from "./audio";
+import { audioRecipe, type AudioFormat, type Compression } from "./audio";
 import { hashOf, type Shelf } from "./shelf";
 
 /** Raise a number after changing the code that makes that kind, so that its files are made anew. */
 const EDITIONS = { portrait: 1, speech: 2, recording: 1, dialogue: 1, video: 1 };
 
 /** Orders each kind of media from the shelf, and answers with its key. */
-export function createStudio(shelf: Shelf, world: World) {
+export function createStudio(shelf: Shelf, world: World, compression: Compression = "mp3") {
   const asSpoken = (speech: Speech): Speech => ({
     script: withWeakForms(speech.script, world.pronunciations),
     voice: speech.voice,
@@ -36,12 +36,12 @@ export function createStudio(shelf: Shelf, world: World) {
         make: async () => ({ bytes: await drawPortrait(look, mood) }),
       }),
 
-    speech(written: Speech, format: AudioFormat = "mp3") {
+    speech(written: Speech, format: AudioFormat = compression) {
       const speech = asSpoken(written);
       return shelf.get(audioRecipe(format, [EDITIONS.speech, speech], () => synthesize(speech)));
     },
 
-    recording(file: string, text: string, format: AudioFormat) {
+    recording(file: string, text: string, format: AudioFormat = compression) {
       const inputs = [EDITIONS.recording, hashOf(readFileSync(file)), text];
       return shelf.get(audioRecipe(format, inputs, () => takeFromRecording(file, text)));
     },
@@ -62,7 +62,9 @@ export function createStudio(shelf: Shelf, world: World) {
         turns.map(({ key, hasCaption }) => ({ samples: decodeWav(shelf.read(key)), hasCaption })),
       );
       const inputs = [EDITIONS.dialogue, turns, times];
-      const key = await shelf.get(audioRecipe("mp3", inputs, async () => ({ samples, words: [] })));
+      const key = await shelf.get(
+        audioRecipe(compression, inputs, async () => ({ samples, words: [] })),
+      );
       return { key, times };
     },
   };
