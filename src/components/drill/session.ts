@@ -13,7 +13,7 @@ import { writtenWords } from "@/rules/writtenWords";
 import type { TakeOutcome } from "@/state/takes/thunks";
 
 /** What the screen keeps of a take's audio. `raw` is the take before it was tidied. */
-export type TakeShape = Pick<Clip, "peaks" | "durationMs"> & { raw: Samples };
+type TakeShape = Pick<Clip, "peaks" | "durationMs"> & { raw: Samples };
 
 export type Session = {
   drill: Drill;
