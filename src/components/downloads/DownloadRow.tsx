@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     marginTop: -space.sm,
     paddingLeft: space.lg,
+    paddingBottom: space.xs,
   },
   fill: { flex: 1 },
   atStart: { alignItems: "flex-start" },

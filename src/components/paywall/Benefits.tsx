@@ -15,7 +15,8 @@ export function Benefits() {
   const lines = paid.flatMap((unit) => unit.line_ids).length;
   const level = paid.at(-1)?.level;
   return (
-    <View role="list" style={styles.benefits}>
+    // A keyboard stops here, so that it can scroll the page.
+    <View role="list" tabIndex={0} style={styles.benefits}>
       {level && (
         <>
           <Benefit

@@ -27,8 +27,7 @@ export function PaywallFrame(props: Props) {
         <View style={[styles.exit, { top: top + space.sm }]}>
           <IconButton
             icon="xmark"
-            tone="soft"
-            size={40}
+            tone="card"
             label={t("common.close")}
             onPress={navigation.goBack}
           />
