@@ -94,5 +94,17 @@ export function smallUnit(order: number, changes: Partial<Unit> = {}): Unit {
 /** Two free units and a paid one. */
 export const UNITS = [smallUnit(1), smallUnit(2), smallUnit(3)];
 
+const stories = [{ id: "story", title: "Una historia", order: 1 }];
+const characters = ["Ana", "Ben"].map((name) => ({
+  id: name.toLowerCase(),
+  story_id: "story",
+  name,
+  role_es: "Estudiante",
+  photo_url: null,
+  mood_photo_urls: {},
+  voice_label: "",
+  voice_sample_url: null,
+}));
+
 export const catalogFor = (units: Unit[]) =>
-  catalogOf({ stories: [], characters: [], units: units.map(summaryOf) });
+  catalogOf({ stories, characters, units: units.map(summaryOf) });

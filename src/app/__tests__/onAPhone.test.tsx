@@ -1,0 +1,87 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+
+import { decodeWav, encodeWav } from "@/audio/wav";
+import { ServicesProvider } from "@/state/hooks";
+import { selectPerformances } from "@/state/performances/selectors";
+import { loadPerformanceFile } from "@/state/performances/thunks";
+
+import { phone as hardware, speaker } from "../../../test/jest/phoneAudio";
+import { learnerOnPhone, press, wait } from "../../../test/jest/renderScreen";
+import { UNITS } from "../../../test/sync/support/course";
+import { master } from "../../../test/sync/support/learner";
+import { Root } from "../Root";
+
+jest.mock("expo-audio", () => jest.requireActual("../../../test/jest/phoneAudio"));
+jest.mock("expo-video", () => ({}));
+jest.mock("@/services/files", () => ({ files: { uri: async (path) => path } }));
+jest.useFakeTimers();
+
+const [unit] = UNITS;
+const NOTCHED = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, bottom: 34, left: 0, right: 0 },
+};
+
+async function openApp() {
+  const { phone } = await learnerOnPhone();
+  for (const line of unit.lines) await master(phone, unit, line);
+  Object.assign(phone.services.media, {
+    source: async (key) => key,
+    bytes: async () => encodeWav(new Int16Array(16_000).fill(7)),
+  });
+  render(
+    <ServicesProvider value={phone.services}>
+      <Provider store={phone.store}>
+        <SafeAreaProvider initialMetrics={NOTCHED}>
+          <Root />
+        </SafeAreaProvider>
+      </Provider>
+    </ServicesProvider>,
+  );
+  await wait(500);
+  await press(/^Desde cero/);
+  return phone;
+}
+
+async function pass(seconds) {
+  for (let tenth = 0; tenth < seconds * 10; tenth++) await wait(100);
+}
+
+test("the phone's own navigators and audio lead from the map to a saved performance", async () => {
+  const phone = await openApp();
+  await press(/^1\. /);
+  await press("Escuchar el diálogo");
+  expect(hardware.heard).toEqual([unit.dialogue_audio_url]);
+  await press("Cerrar");
+  await press("Actuar");
+
+  fireEvent.press(screen.getByRole("button", { name: /^Ben/ }));
+  await pass(0.3);
+  // A call pauses the player.
+  await act(async () => speaker.pause());
+  await pass(2);
+  expect(screen.queryByText("Tu turno")).toBeNull();
+
+  await press("Seguir la escena");
+  await pass(1.5);
+  const tapRecord = () =>
+    fireEvent(screen.getByRole("button", { name: /^Grabar/ }), "accessibilityTap");
+  tapRecord();
+  await pass(1.2);
+  tapRecord();
+  await pass(1);
+  await press("Guardar actuación");
+  await pass(1);
+  expect(screen.getByText("¡Tu primera conversación en inglés!")).toBeVisible();
+
+  const [performance] = selectPerformances(phone.state);
+  const path = await phone.do(loadPerformanceFile(performance));
+  const samples = decodeWav(await phone.do(() => phone.services.files.readBytes(path)));
+  const [anas, mine] = performance.line_times.map((at) =>
+    samples.slice(at.start_ms * 16, at.end_ms * 16),
+  );
+  expect(new Set(anas)).toEqual(new Set([7]));
+  expect(Math.max(...mine)).toBeGreaterThan(3000);
+}, 120_000);
