@@ -1,74 +1,39 @@
 import { durationMs, type Samples } from "@/audio/samples";
-import { isAudible } from "@/audio/silence";
-import type { HeardWord, Slip, TakeScore, WordRange } from "@/data/scoring";
-import { scoreTranscript } from "@/rules/score";
-import { readingsOf } from "@/rules/spokenWords";
+import { isAudible, trimSilence } from "@/audio/silence";
+import type { TakeScore, WordRange } from "@/data/scoring";
 import { writtenWords } from "@/rules/writtenWords";
 
-import { soundOut } from "./letterToSound";
-import type { Choice, Recogniser, Stretch } from "./recogniser";
-import { loadSoundSwallower } from "./soundSwallower";
+import { gatherEvidence } from "./evidence";
+import { wordingsOf } from "./expectedWords";
+import { framesOf } from "./frames";
+import { markWords } from "./marks";
+import { withRecogniser } from "./soundSwallower";
+import { takeScoreOf } from "./takeScore";
 
-export type Take = { text: string; range?: WordRange | null; samples: Samples };
-
-const RIVALS: [wanted: string, said: string, Slip][] = [
-  ["IY", "IH", "sheep"],
-  ["IH", "IY", "ship"],
-  ["V", "B", "v"],
-  ["SH", "CH", "sh"],
-  ["TH", "T", "th_voiceless"],
-];
-const RIVAL_COST = 25;
-const WORST_MISFIT_PER_MS = 0.62;
-
-let loading: Promise<Recogniser> | undefined;
-
-/** Loads the model, so that the first take does not wait for it. */
-export async function warmUp(): Promise<void> {
-  await (loading ??= loadSoundSwallower());
-}
-
-function choicesFor(readings: string[][], recogniser: Recogniser) {
-  const soundsOf = (word: string) => {
-    const listed = recogniser.lookUp(word.toLowerCase());
-    return listed.length > 0 ? listed : soundOut(word);
-  };
-  return readings.flatMap((reading): (Choice & { slip: Slip | null })[] => {
-    if (reading.length > 1) {
-      return [{ words: reading.map((word) => soundsOf(word)[0]!), cost: 0, slip: null }];
-    }
-    return soundsOf(reading[0]!).flatMap((phones) => [
-      { words: [phones], cost: 0, slip: null },
-      ...RIVALS.filter(([wanted]) => phones.includes(wanted)).map(([wanted, said, slip]) => ({
-        words: [phones.map((phone) => (phone === wanted ? said : phone))],
-        cost: RIVAL_COST,
-        slip,
-      })),
-    ]);
-  });
-}
-
-const fits = ({ misfit, start_ms, end_ms }: Stretch) =>
-  misfit < WORST_MISFIT_PER_MS * (end_ms - start_ms + 80);
+type Take = { text: string; range?: WordRange | null; samples: Samples };
 
 /** Scores a take of a text, or of `range` of its written words. Null if it is silent or too short. */
-export async function assessTake({ text, range, samples }: Take): Promise<TakeScore | null> {
-  if (!isAudible(samples)) return null;
-  const recogniser = await (loading ??= loadSoundSwallower());
-  const asked = writtenWords(text)
+export async function assessTake({ text, range, samples: whole }: Take): Promise<TakeScore | null> {
+  if (!isAudible(whole)) return null;
+  const written = writtenWords(text)
     .slice(range?.from, range?.to)
     .map((word) => word.text);
-  const slots = readingsOf(asked.join(" ")).map((readings) => choicesFor(readings, recogniser));
-  const heard = await recogniser.recognise(samples, slots);
-  const words = heard.slots.map((said): HeardWord => {
-    if (!said) return { mark: "missed", slip: null, span: null };
-    const span = { start_ms: said.start_ms, end_ms: Math.min(said.end_ms, durationMs(samples)) };
-    if (!fits(said)) return { mark: "missed", slip: null, span };
-    return { mark: said.choice.slip ? "polish" : "clear", slip: said.choice.slip, span };
+  const samples = trimSilence(whole);
+  // Trimming gives a view of the same memory, so its offset tells how much was cut in front.
+  const cut = whole.subarray(0, (samples.byteOffset - whole.byteOffset) / whole.BYTES_PER_ELEMENT);
+  const evidence = await withRecogniser((recogniser) => {
+    const wordings = wordingsOf(written.join(" "), (word) => recogniser.lookUp(word));
+    return gatherEvidence({ samples, frames: framesOf(samples) }, wordings, recogniser);
   });
-  const extras = heard.gaps.filter((gap) => !fits(gap)).map(() => "xxx");
-  const transcript = [...asked.filter((_, i) => words[i]!.mark !== "missed"), ...extras].join(" ");
-  const weakest = words.findIndex((word) => word.mark !== "clear");
-  const { score } = scoreTranscript(asked.join(" "), transcript);
-  return { score, transcript, words, weakest: weakest < 0 ? null : weakest };
+  return takeScoreOf(written, { words: markWords(evidence), gaps: evidence.gaps }, durationMs(cut));
+}
+
+let isWarm = false;
+
+/** Loads the models and scores a buzz, so that the first real take finds its code compiled. */
+export async function warmUp(): Promise<void> {
+  if (isWarm) return;
+  const buzz = new Int16Array(16_000).map((_, i) => ((i % 128) - 64) * Math.sin(i / 1600) * 100);
+  await assessTake({ text: "Hi there", samples: buzz });
+  isWarm = true;
 }

@@ -1,4 +1,4 @@
-import type { Phones } from "./recogniser";
+import type { Phones } from "./phones";
 
 /** A spelling, as a regular expression, and its sounds. The first that fits wins. */
 type Rules = [RegExp, Phones][];

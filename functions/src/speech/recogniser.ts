@@ -1,25 +1,20 @@
 import type { Samples } from "@/audio/samples";
-import type { Span } from "@/data/basics";
 
-/** A pronunciation in ARPAbet without stress marks, such as S IY T. */
-export type Phones = string[];
+import type { Phones } from "./phones";
 
-/** One thing that may be said. `cost` is the evidence that it needs to be chosen, in nats. */
-export type Choice = { words: Phones[]; cost: number };
+/** A word's right pronunciations, and wrong ones that it may have been given. */
+export type Candidates = { variants: Phones[]; rivals: Phones[]; followsPause: boolean };
 
-/** A stretch of a take. `misfit` is how far it is from the sounds that fit it best, in nats. */
-export type Stretch = Span & { misfit: number };
+/** `misfit` is how far a word's frames are from the sounds that fit them best, in nats. */
+export type Fit = { phones: Phones; frames: number; misfit: number };
 
-export type Recognition<C extends Choice> = {
-  /** For each slot, what was said there; null if it was left out. */
-  slots: ((Stretch & { choice: C }) | null)[];
-  /** Whatever lies between the words. */
-  gaps: Stretch[];
-};
-
-/** Speech to text, for speech that is expected to be a sequence of choices. */
+/** Speech to text, for speech whose words are known but for how each was said. */
 export interface Recogniser {
   /** Empty for a word that the recogniser's dictionary lacks. */
   lookUp(word: string): Phones[];
-  recognise<C extends Choice>(samples: Samples, slots: C[][]): Promise<Recognition<C>>;
+  /**
+   * Decodes a take twice: `right` with the words' variants alone, `free` with their rivals too.
+   * Each has one fit a word, or is empty if the take cannot be those words.
+   */
+  recognise(samples: Samples, words: Candidates[]): { right: Fit[]; free: Fit[] };
 }

@@ -1,0 +1,21 @@
+import { longForms, shortForm } from "@/rules/contractions";
+
+const TEENS_AND_TENS = [
+  ["thirteen", "thirty"],
+  ["fourteen", "forty"],
+  ["fifteen", "fifty"],
+  ["sixteen", "sixty"],
+  ["seventeen", "seventy"],
+  ["eighteen", "eighty"],
+  ["nineteen", "ninety"],
+];
+
+/** What sounds close to a word but turns its meaning round, so that it is no mere accent. */
+export function oppositesOf(word: string): string[] {
+  const [verb, not] = longForms(word)[0] ?? [];
+  if (verb && not === "not") return [verb];
+  const negative = shortForm(word, "not");
+  if (negative) return [negative];
+  const pair = TEENS_AND_TENS.find((numbers) => numbers.includes(word)) ?? [];
+  return pair.filter((number) => number !== word);
+}
