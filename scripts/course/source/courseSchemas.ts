@@ -52,7 +52,6 @@ const voiceSchema = z.strictObject({
 export type Voice = z.infer<typeof voiceSchema>;
 
 const personSchema = z.strictObject({ look: lookSchema, voice: voiceSchema });
-export type Person = z.infer<typeof personSchema>;
 
 export const castSchema = z.strictObject({
   characters: z.record(

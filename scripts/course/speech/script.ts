@@ -12,7 +12,7 @@ import {
   TRAILING_AFTER_COMMA,
 } from "./wordClasses";
 
-export type Tune = "fall" | "exclaim" | "rise";
+type Tune = "fall" | "exclaim" | "rise";
 
 /** A written word with all that a voice needs, so that any run of them can be said alone. */
 export type ScriptWord = {

@@ -9,7 +9,7 @@ import type { Span } from "@/data/basics";
 
 import { inScratch, run } from "../programs";
 import type { Voice } from "../source/courseSchemas";
-import { say, type Engine } from "./engine";
+import { say } from "./engine";
 import { festivalSlt } from "./festival";
 import { flite } from "./flite";
 import { melodyOf, type PitchPoint } from "./melody";
