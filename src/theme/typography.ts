@@ -40,6 +40,8 @@ export const typography = {
   small: face(fonts.regular, 14, 20),
   label: face(fonts.strong, 14, 20),
   eyebrow: face(fonts.strong, 12, 17, { letterSpacing: 0.7, textTransform: "uppercase" }),
+  /** A count on an icon. It keeps its size, as the icon does. */
+  badge: { style: { fontFamily: fonts.strong, fontSize: 12, lineHeight: 18 }, maxScale: 1 },
 };
 
 export type TextVariant = keyof typeof typography;

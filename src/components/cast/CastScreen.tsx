@@ -6,12 +6,13 @@ import { Screen, Text, TopBar } from "@/components/ui";
 import { selectMetCharacterIds } from "@/state/course/cast";
 import { selectCatalog, selectUnitSummaries } from "@/state/course/selectors";
 import { useAppSelector } from "@/state/hooks";
-import { space } from "@/theme";
+import { space, useIsCramped } from "@/theme";
 
 import { CastTile, StrangerTile } from "./CastTile";
 
 export function CastScreen() {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const units = useAppSelector(selectUnitSummaries);
   const met = useAppSelector(selectMetCharacterIds);
   const cast = (useAppSelector(selectCatalog)?.characters ?? [])
@@ -34,7 +35,7 @@ export function CastScreen() {
       )}
       <View style={styles.grid}>
         {cast.map(({ character, debut }) => (
-          <View key={character.id} style={styles.cell}>
+          <View key={character.id} style={[styles.cell, isCramped && styles.wide]}>
             {met.has(character.id) ? (
               <CastTile character={character} />
             ) : (
@@ -50,4 +51,5 @@ export function CastScreen() {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -space.md / 2 },
   cell: { width: "50%", padding: space.md / 2 },
+  wide: { width: "100%" },
 });

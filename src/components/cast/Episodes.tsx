@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { Icon, ListCard, Row, Text } from "@/components/ui";
+import { Icon, ListCard, Row, SectionTitle } from "@/components/ui";
 import { useCourseNavigation } from "@/hooks/useCourseNavigation";
 import { selectSeenUnits } from "@/state/course/cast";
 import { selectUnitSummaries } from "@/state/course/selectors";
@@ -13,9 +13,7 @@ export function Episodes({ characterId }: { characterId: string }) {
   const seen = useAppSelector(selectSeenUnits);
   return (
     <>
-      <Text variant="eyebrow" color="muted" role="heading">
-        {t("cast.episodes")}
-      </Text>
+      <SectionTitle>{t("cast.episodes")}</SectionTitle>
       <ListCard>
         {seen
           .filter((unit) => unit.character_ids.includes(characterId))

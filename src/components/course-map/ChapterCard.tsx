@@ -1,17 +1,17 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Group } from "@/components/art/Group";
 import { RadioPlayRow } from "@/components/dialogue/RadioPlayRow";
 import { DownloadRow } from "@/components/downloads/DownloadRow";
-import { ListCard, Text } from "@/components/ui";
+import { ListCard, SectionTitle, Text } from "@/components/ui";
 import type { UnitSummary } from "@/data/catalog";
 import { useCharacters } from "@/hooks/useCourse";
 import type { Chapter } from "@/rules/chapters";
 import { selectFinishedStoryIds } from "@/state/course/cast";
 import { useAppSelector } from "@/state/hooks";
-import { space, Theme, useColors, useLook } from "@/theme";
+import { space, Theme, useColors, useIsCramped, useLook } from "@/theme";
 
 import { UnitRow } from "./UnitRow";
 
@@ -24,9 +24,9 @@ export const ChapterCard = memo(function ChapterCard({ chapter, onBlocked }: Pro
   return (
     <Theme storyOrder={story.order}>
       {opensLevel && (
-        <Text variant="eyebrow" color="muted" role="heading" style={styles.level}>
-          {t("course.level", { level })}
-        </Text>
+        <View style={styles.level}>
+          <SectionTitle>{t("course.level", { level })}</SectionTitle>
+        </View>
       )}
       <ListCard>
         <StoryHeader chapter={chapter} />
@@ -43,6 +43,8 @@ export const ChapterCard = memo(function ChapterCard({ chapter, onBlocked }: Pro
 function StoryHeader({ chapter: { story, units } }: Pick<Props, "chapter">) {
   const { t } = useTranslation();
   const { isDark } = useLook();
+  const { width } = useWindowDimensions();
+  const isCramped = useIsCramped();
   const leads = useCharacters(units[0]?.character_ids ?? []).slice(0, 2);
   return (
     <View style={[styles.header, { backgroundColor: useColors().backdrop }]}>
@@ -54,18 +56,18 @@ function StoryHeader({ chapter: { story, units } }: Pick<Props, "chapter">) {
           {story.title}
         </Text>
       </View>
-      <Group people={leads} size={96} />
+      <Group people={leads} size={Math.min(96, width / (isCramped ? 5.5 : 4))} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  level: { marginTop: space.xs, marginBottom: space.md },
+  level: { marginBottom: space.md },
   header: {
     minHeight: 104,
     flexDirection: "row",
     alignItems: "flex-end",
-    paddingRight: space.xl,
+    paddingRight: space.lg,
   },
-  titles: { flex: 1, alignSelf: "stretch", gap: space.xs, padding: space.lg },
+  titles: { flex: 1, alignSelf: "stretch", gap: space.xs, padding: space.lg, paddingRight: 0 },
 });

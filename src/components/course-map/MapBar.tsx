@@ -32,7 +32,7 @@ export function MapBar() {
             />
             {due > 0 && (
               <View aria-hidden style={[styles.badge, { backgroundColor: colors.main }]}>
-                <Text variant="eyebrow" color="onMain" centered numberOfLines={1}>
+                <Text variant="badge" color="onMain" centered numberOfLines={1}>
                   {Math.min(due, MOST_SHOWN)}
                 </Text>
               </View>

@@ -9,7 +9,7 @@ import { useCourseNavigation } from "@/hooks/useCourseNavigation";
 import { selectUnitAccess, selectUnitProgress } from "@/state/course/selectors";
 import { useAppSelector } from "@/state/hooks";
 import { selectIsEntitled } from "@/state/session/selectors";
-import { space } from "@/theme";
+import { space, useIsCramped } from "@/theme";
 
 type Props = { unit: UnitSummary; number: number; onBlocked: (blocker: UnitSummary) => void };
 
@@ -23,6 +23,7 @@ export function UnitRow({ unit, number, onBlocked }: Props) {
   const access = useAppSelector((state) => selectUnitAccess(state, unit.id));
   const percent = useAppSelector((state) => selectUnitProgress(state, unit.id)?.percent ?? 0);
   const isEntitled = useAppSelector(selectIsEntitled);
+  const isCramped = useIsCramped();
 
   const isOpen = access?.kind === "open";
   const title = `${number}. ${unit.title_en}`;
@@ -40,13 +41,15 @@ export function UnitRow({ unit, number, onBlocked }: Props) {
       onPress={() => (access?.kind === "locked" ? onBlocked(access.by) : openUnit(unit.id))}
       style={styles.row}
     >
-      <View style={styles.avatars}>
-        {characters.map((character, index) => (
-          <View key={character.id} style={[styles.avatar, { left: index * avatarStep }]}>
-            <Avatar person={character} size={AVATAR} ring="card" />
-          </View>
-        ))}
-      </View>
+      {!isCramped && (
+        <View style={styles.avatars}>
+          {characters.map((character, index) => (
+            <View key={character.id} style={[styles.avatar, { left: index * avatarStep }]}>
+              <Avatar person={character} size={AVATAR} ring="card" />
+            </View>
+          ))}
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="strong" english>
           {title}

@@ -7,7 +7,7 @@ import { SpokenText } from "@/components/audio/SpokenText";
 import { Card, IconButton } from "@/components/ui";
 import type { Line } from "@/data/line";
 import { useCharacter } from "@/hooks/useCharacter";
-import { size, space } from "@/theme";
+import { size, space, useIsCramped } from "@/theme";
 
 type Props = {
   line: Line;
@@ -21,11 +21,12 @@ type Props = {
 export function SaidLine({ line, isMine, takePath, isBusy, onRetake }: Props) {
   const { t } = useTranslation();
   const speaker = useCharacter(line.character_id);
+  const isCramped = useIsCramped();
   const number = line.order;
   return (
     <View style={[styles.row, isMine && styles.mine]}>
       <Avatar person={speaker} mood={line.mood} size={size.target} facingLeft={isMine} />
-      <View style={[styles.speech, isMine && styles.mine]}>
+      <View style={[styles.speech, isMine && styles.mine, isCramped && styles.wrapping]}>
         <Card color="tint" style={styles.bubble}>
           <SpokenText
             text={line.text_en}
@@ -56,8 +57,9 @@ export function SaidLine({ line, isMine, takePath, isBusy, onRetake }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: space.sm },
-  speech: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  speech: { flex: 1, flexDirection: "row", alignItems: "center" },
   mine: { flexDirection: "row-reverse" },
-  bubble: { maxWidth: "100%", paddingVertical: space.md },
+  wrapping: { flexWrap: "wrap" },
+  bubble: { flexShrink: 1, paddingVertical: space.md },
   actions: { flexDirection: "row" },
 });

@@ -5,16 +5,17 @@ import { Avatar } from "@/components/art/Avatar";
 import { Card, RichText, Text } from "@/components/ui";
 import type { UnitSummary } from "@/data/catalog";
 import { useCharacters } from "@/hooks/useCourse";
-import { space } from "@/theme";
+import { space, useIsCramped } from "@/theme";
 
 export function Teaser({ unit, next }: { unit: UnitSummary; next: UnitSummary | undefined }) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const coming = useCharacters((next ?? unit).character_ids);
   const face = coming.find(({ id }) => !unit.character_ids.includes(id)) ?? coming[0];
   if (!unit.teaser_es) return null;
   return (
     <Card color="deep" style={styles.card}>
-      {face && <Avatar person={face} size={64} />}
+      {face && !isCramped && <Avatar person={face} size={64} />}
       <View style={styles.texts}>
         <Text variant="eyebrow" color="cue" role="heading">
           {t(next ? "perform.saved.nextEpisode" : "perform.saved.epilogue")}

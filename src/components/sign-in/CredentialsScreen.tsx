@@ -47,13 +47,11 @@ export function CredentialsScreen({ route, navigation }: ScreenProps<"SignUp" | 
           onSubmitEditing={() => submit()}
         />
       </Card>
-      {!isNew && (
-        <Button
-          tone="link"
-          label={t("signIn.reset.open")}
-          onPress={() => navigation.navigate("ResetPassword")}
-        />
-      )}
+      <Button
+        tone="link"
+        label={t(isNew ? "signIn.privacy" : "signIn.reset.open")}
+        onPress={() => navigation.navigate(isNew ? "Privacy" : "ResetPassword")}
+      />
     </Screen>
   );
 }

@@ -46,5 +46,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   label: { flexShrink: 1 },
-  target: { minHeight: size.target, minWidth: size.target, justifyContent: "center" },
+  target: {
+    maxWidth: "100%",
+    minHeight: size.target,
+    minWidth: size.target,
+    justifyContent: "center",
+  },
 });

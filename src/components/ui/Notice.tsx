@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radius, space, Theme, useColors } from "@/theme";
+import { radius, space, Theme, useColors, useIsCramped } from "@/theme";
 
 import { Announced } from "./Announced";
 import { Icon, type IconName } from "./Icon";
@@ -34,6 +34,7 @@ export function Notice(props: Props) {
 
 function NoticeBox({ kind = "info", icon, title, message, children }: Props) {
   const colors = useColors();
+  const isCramped = useIsCramped();
   const look = KINDS[kind];
   return (
     <Announced
@@ -41,7 +42,7 @@ function NoticeBox({ kind = "info", icon, title, message, children }: Props) {
       urgent={kind === "error"}
       style={[styles.notice, { backgroundColor: colors[look.fill] }]}
     >
-      <Icon name={icon ?? look.icon} color={look.ink} />
+      {!isCramped && <Icon name={icon ?? look.icon} color={look.ink} />}
       <View style={styles.texts}>
         {!!title && <Text variant="strong">{title}</Text>}
         <Text>{message}</Text>
@@ -60,5 +61,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   texts: { flex: 1 },
-  actions: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: space.sm,
+    rowGap: space.xs,
+    marginTop: space.xs,
+  },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radius, space } from "@/theme";
+import { radius, space, useIsCramped } from "@/theme";
 
 import { Card } from "./Card";
 import { Icon } from "./Icon";
@@ -12,10 +12,11 @@ type Props = { picture: ReactNode; title: string; detail: string; onPress: () =>
 
 /** A large choice that acts on the first tap. */
 export function OptionCard({ picture, title, detail, onPress }: Props) {
+  const isCramped = useIsCramped();
   return (
     <Touchable onPress={() => onPress()} style={styles.target}>
       <Card style={styles.card}>
-        {picture}
+        {!isCramped && picture}
         <View style={styles.texts}>
           <Text variant="heading">{title}</Text>
           <Text variant="small" color="muted">

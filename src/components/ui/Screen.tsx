@@ -1,10 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode, Ref } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { size, space, useColors, useLook } from "@/theme";
+
+import { useKeptFocus } from "./useKeptFocus";
 
 type Props = {
   /** Stays at the top, usually a `TopBar`. */
@@ -35,14 +37,15 @@ export function Screen({ header, hero, footer, panel, fixed, inTabs, scrollRef, 
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.page }]}
     >
-      <FocusedStatusBar />
-      <View role="main" style={[styles.fill, styles.column, safeArea]}>
+      <Main style={[styles.fill, styles.column, safeArea]}>
         {header}
         {fixed ? (
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
             ref={scrollRef}
+            // So that a keyboard can scroll a page that holds only text.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.grow}
           >
@@ -53,14 +56,22 @@ export function Screen({ header, hero, footer, panel, fixed, inTabs, scrollRef, 
           </ScrollView>
         )}
         {panel || (!!footer && <View style={styles.footer}>{footer}</View>)}
-      </View>
+      </Main>
     </KeyboardAvoidingView>
   );
 }
 
-function FocusedStatusBar() {
+/** The screen in front sets the status bar and holds the keyboard's focus. */
+function Main({ style, children }: ViewProps) {
   const { isDark, isStage } = useLook();
-  return useIsFocused() ? <StatusBar style={isDark || isStage ? "light" : "dark"} /> : null;
+  const isInFront = useIsFocused();
+  const ref = useKeptFocus(isInFront);
+  return (
+    <View ref={ref} role="main" style={style}>
+      {isInFront && <StatusBar style={isDark || isStage ? "light" : "dark"} />}
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space, Theme, useColors } from "@/theme";
 
 import { Text } from "./Text";
+import { useBrowserBack } from "./useBrowserBack";
 
 type Props = {
   title: string;
@@ -14,8 +15,9 @@ type Props = {
   children?: ReactNode;
 };
 
-/** A bottom sheet, open while it is mounted. Escape and Android's back button close it. */
+/** A bottom sheet, open while it is mounted. Escape and the back button close it. */
 export function Sheet(props: Props) {
+  useBrowserBack(props.onClose);
   return (
     <Modal
       transparent
@@ -47,7 +49,11 @@ function SheetBody({ title, onClose, footer, children }: Props) {
       />
       <View style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: insets.bottom }]}>
         <View style={[styles.grip, { backgroundColor: colors.track }]} />
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <Text variant="heading" role="heading">
             {title}
           </Text>

@@ -5,12 +5,13 @@ import { Scene } from "@/components/art/Scene";
 import { Text, Touchable } from "@/components/ui";
 import type { Unit } from "@/data/unit";
 import { useCharacters } from "@/hooks/useCourse";
-import { radius, size, space } from "@/theme";
+import { radius, size, space, useIsCramped } from "@/theme";
 
 /** The scene, with each speaker's name and role under them. */
 export function Speakers({ unit }: { unit: Unit }) {
   const navigation = useNavigation();
   const characters = useCharacters(unit.character_ids);
+  const isCramped = useIsCramped();
   const sideOf = (index: number) =>
     index === 0 ? styles.left : index === characters.length - 1 ? styles.right : styles.centre;
   return (
@@ -26,9 +27,11 @@ export function Speakers({ unit }: { unit: Unit }) {
             <Text variant="strong" style={sideOf(index)}>
               {name}
             </Text>
-            <Text variant="small" color="muted" lang="es" style={sideOf(index)}>
-              {role_es}
-            </Text>
+            {!isCramped && (
+              <Text variant="small" color="muted" lang="es" style={sideOf(index)}>
+                {role_es}
+              </Text>
+            )}
           </Touchable>
         ))}
       </View>

@@ -6,14 +6,14 @@ import { Avatar } from "@/components/art/Avatar";
 import { PlaybackNotice } from "@/components/audio/PlaybackNotice";
 import { VoiceButton } from "@/components/cast/VoiceButton";
 import { NotDownloadedNotice } from "@/components/downloads/NotDownloadedNotice";
-import { Button, Card, Screen, Text } from "@/components/ui";
+import { Button, Card, Screen, SectionTitle, Text } from "@/components/ui";
 import type { Character } from "@/data/catalog";
 import type { Unit } from "@/data/unit";
 import { useCharacters } from "@/hooks/useCourse";
 import { selectMetCharacterIds } from "@/state/course/cast";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { markUnitIntroduced } from "@/state/learner/thunks";
-import { space } from "@/theme";
+import { space, useIsCramped } from "@/theme";
 
 import { Recap } from "./Recap";
 import { UnitBar } from "./UnitBar";
@@ -46,9 +46,7 @@ export function UnitIntro({ unit }: { unit: Unit }) {
       <NotDownloadedNotice unitId={unit.id} />
       <UnitTitle unit={unit} />
       <Recap unit={unit} />
-      <Text variant="eyebrow" color="muted" role="heading">
-        {t("unit.speakers")}
-      </Text>
+      <SectionTitle>{t("unit.speakers")}</SectionTitle>
       {characters.map((character) => (
         <SpeakerCard key={character.id} character={character} />
       ))}
@@ -58,10 +56,11 @@ export function UnitIntro({ unit }: { unit: Unit }) {
 
 function SpeakerCard({ character }: { character: Character }) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const isMet = useAppSelector((state) => selectMetCharacterIds(state).has(character.id));
   return (
     <Card style={styles.speaker}>
-      <Avatar person={character} size={84} />
+      <Avatar person={character} size={isCramped ? 48 : 84} />
       <View style={styles.texts}>
         {!isMet && (
           <Text variant="eyebrow" color="accent">

@@ -11,6 +11,7 @@ export const signIn = {
   password: ["Contraseña", "Password"],
   passwordHint: ["Al menos {{length}} caracteres.", "At least {{length}} characters."],
   passwordMissing: ["Escribe tu contraseña.", "Enter your password."],
+  privacy: ["Cómo cuidamos tus datos", "How we look after your data"],
   SignUp: {
     title: ["Crea tu cuenta", "Create your account"],
     intro: [

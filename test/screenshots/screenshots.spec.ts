@@ -1,0 +1,43 @@
+import { test } from "@playwright/test";
+
+import { layoutFaults } from "./layoutFaults";
+import { takeTour } from "./tour";
+
+/** The last is the size that the tour travels in. */
+const VIEWS = [
+  { name: "320", width: 320, height: 568, textSize: "100%" },
+  { name: "820", width: 820, height: 1180, textSize: "100%" },
+  { name: "large-text", width: 390, height: 844, textSize: "200%" },
+  { name: "390", width: 390, height: 844, textSize: "100%" },
+];
+
+/** React answers a change in one frame, and what it measures then in the next. */
+async function twoFrames() {
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestAnimationFrame);
+}
+
+function isDrawn() {
+  // A larger view shows pictures that this one has not asked for.
+  for (const image of document.images) image.loading = "eager";
+  return (
+    document.fonts.status === "loaded" && [...document.images].every((image) => image.complete)
+  );
+}
+
+test.describe.configure({ timeout: 600_000 });
+
+takeTour(async (page, stop) => {
+  await page.waitForFunction(isDrawn);
+  for (const { name, width, height, textSize } of VIEWS) {
+    await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize);
+    await page.setViewportSize({ width, height });
+    for (const colorScheme of ["dark", "light"] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.evaluate(twoFrames);
+      await page.screenshot({ path: `artifacts/screenshots/${name}-${colorScheme}/${stop}.png` });
+    }
+    const faults = await page.evaluate(layoutFaults);
+    if (faults.length > 0) console.log(`Look at ${name}-light/${stop}.png: ${faults.join(", ")}`);
+  }
+});

@@ -1,0 +1,52 @@
+import { course, newAccount, signIn } from "../../support";
+import { button } from "../../support/lesson";
+import { seedPerformances } from "../../support/performances";
+import { heading, text } from "../../support/screens";
+import type { Tour } from "./stops";
+
+const PAGES = [
+  ["performances", "/perfil/actuaciones", "Mis actuaciones"],
+  ["delete-account", "/perfil/eliminar", "Eliminar cuenta"],
+  ["settings", "/ajustes", "Ajustes"],
+  ["downloads", "/ajustes/descargas", "En este dispositivo"],
+  ["about", "/ajustes/acerca-de", "Acerca de Tu Turno"],
+  ["licences", "/ajustes/licencias", "Licencias"],
+  ["privacy", "/privacidad", "Privacidad"],
+];
+
+export function tourAccount(test: Tour) {
+  test("the flashcards", async ({ page, signInAs, stop }) => {
+    await signInAs({ linesMastered: 1 });
+    await button(page, /^Tarjetas: /).click();
+    await stop("card-front", button(page, "Ver respuesta"));
+    for (const { position, text: word } of course.units[0].lines[0].words) {
+      await heading(page, word).waitFor();
+      await button(page, "Ver respuesta").click();
+      if (position === 0) await stop("card-back", button(page, /^Bien/));
+      await button(page, /^Bien/).click();
+    }
+    await stop("cards-summary", heading(page, "¡Repaso terminado!"));
+  });
+
+  test("the profile, settings and paywall", async ({ page, context, stop, visit }) => {
+    const account = await newAccount({ unitsPerformed: 2 });
+    await seedPerformances(account.uid, 5);
+    await signIn(page, account);
+    await button(page, "Perfil").click();
+    const remove = button(page, /^Eliminar «/).first();
+    await stop("profile", remove);
+    await remove.click();
+    await stop("profile-confirmation", button(page, "Cancelar"));
+    await button(page, "Cancelar").click();
+
+    for (const [name, address, title] of PAGES) {
+      await visit(address);
+      await stop(name, heading(page, title));
+    }
+
+    await visit("/curso-completo");
+    await stop("paywall", button(page, /^Comprar · /));
+    await context.setOffline(true);
+    await stop("paywall-offline", text(page, /^Necesitas conexión/));
+  });
+}

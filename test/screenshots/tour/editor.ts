@@ -1,0 +1,43 @@
+import { course } from "../../support";
+import { field, openEditor, publishSwitch, seedDraft } from "../../support/editor";
+import { button } from "../../support/lesson";
+import { heading, text } from "../../support/screens";
+import type { Tour } from "./stops";
+
+export function tourEditor(test: Tour) {
+  test("the editor", async ({ page, context, editor, stop, visit }) => {
+    const draft = await seedDraft(editor);
+    const unit = `/editor/unidad/${draft.id}`;
+    await openEditor(page, editor);
+    await stop("editor-units", text(page, `1. ${course.units[0].title_en}`).last());
+    await page.getByRole("searchbox").fill("zzzz");
+    await stop("editor-no-match", text(page, "Sin resultados"));
+    await visit("/editor/historias");
+    await stop("editor-stories", button(page, "Nueva historia"));
+    await visit(`${unit}/detalles`);
+    await stop("editor-details", heading(page, "Detalles"));
+    await visit(`${unit}/personajes`);
+    await stop("editor-cast", button(page, "Agregar personaje"));
+    await button(page, /^Ana /).click();
+    await stop("editor-character", field(page, "Lo que se descubre"));
+    await visit(`${unit}/cabina`);
+    await stop("editor-booth", button(page, /^Coach Elena/));
+    await button(page, /^Coach Elena/).click();
+    await stop("editor-booth-line", button(page, "Saltar esta línea"));
+
+    await visit(`${unit}/linea/${draft.lines[0].id}`);
+    await stop("editor-line", field(page, "Traducción"));
+    await button(page, /^Ejercicios/).click();
+    await button(page, "Agregar ejercicio").click();
+    await stop("editor-exercise-types", button(page, /^Gramática Elegir/));
+    await button(page, /^Gramática Elegir/).click();
+    await stop("editor-exercise", field(page, "Pregunta"));
+
+    await visit(unit);
+    await publishSwitch(page).click();
+    await stop("editor-unit-refused", text(page, "Aún no se puede publicar"));
+    await context.setOffline(true);
+    await field(page, "Título en español").fill("Otro título");
+    await stop("editor-unit-offline", text(page, /siguen en este dispositivo/));
+  });
+}

@@ -1,0 +1,45 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+import { test } from "../../support/editor";
+
+export type Inspect = (page: Page, stop: string) => Promise<void>;
+
+type Fixtures = {
+  /** Waits for the state's `sign` to show, and has the state inspected. */
+  stop: (name: string, sign: Locator) => Promise<void>;
+  /** Goes to an address without starting the app again, which also works offline. */
+  visit: (address: string) => Promise<void>;
+};
+
+export const touring = (inspect: Inspect) =>
+  test.extend<Fixtures>({
+    stop: ({ page }, provide) =>
+      provide((name, sign) =>
+        test.step(name, async () => {
+          await expect(sign.first()).toBeVisible();
+          await inspect(page, name);
+        }),
+      ),
+
+    visit: ({ page }, provide) =>
+      provide((address) =>
+        page.evaluate((to) => {
+          history.pushState(null, "", to);
+          dispatchEvent(new PopStateEvent("popstate"));
+        }, address),
+      ),
+  });
+
+export type Tour = ReturnType<typeof touring>;
+
+/** Keeps reads of a collection waiting. The function that it gives makes them fail. */
+export async function stallReads(page: Page, collection: string) {
+  let fail: () => void;
+  const failed = new Promise<void>((resolve) => (fail = resolve));
+  await page.route(/documents:batchGet/, async (route) => {
+    if (!route.request().postData()?.includes(`/documents/${collection}/`)) return route.fallback();
+    await failed;
+    await route.abort();
+  });
+  return fail;
+}
