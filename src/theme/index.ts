@@ -1,5 +1,5 @@
 export type { ColorName } from "./colors";
-export { cardShadow, radius, size, space } from "./metrics";
+export { cardShadow, floatingShadow, radius, size, space } from "./metrics";
 export { Theme, useColors, useLook } from "./Theme";
 export { fonts, typography, type TextVariant } from "./typography";
-export { useIsCramped } from "./useIsCramped";
+export { useIsCramped, useIsShort } from "./room";

@@ -11,3 +11,4 @@ export const size = {
 } as const;
 
 export const cardShadow = "0 1px 2px #0c0d141f";
+export const floatingShadow = "0 8px 24px #0c0d1459";

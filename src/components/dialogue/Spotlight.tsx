@@ -6,25 +6,27 @@ import { Avatar } from "@/components/art/Avatar";
 import { Text } from "@/components/ui";
 import { useCharacters } from "@/hooks/useCourse";
 import { useEased } from "@/hooks/useEased";
-import { size, space } from "@/theme";
+import { size, space, useIsShort } from "@/theme";
 
 import type { Cue } from "./track";
 
 type Props = { characterIds: string[]; cue: Cue };
 
-/** Everyone in the scene, with the speaker ringed and in their line's mood. */
+/** Everyone in the scene, with the speaker ringed, named and in their line's mood. */
 export function Spotlight({ characterIds, cue: { line, isLearner } }: Props) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const characters = useCharacters(characterIds);
-  const name = characters.find(({ id }) => id === line.character_id)?.name ?? "";
+  const isShort = useIsShort();
+  const speakerAt = characters.findIndex(({ id }) => id === line.character_id);
+  const name = characters[speakerAt]?.name ?? "";
   const room = Math.min(width, size.column) - 2 * space.lg;
-  const diameter = Math.min(room / characters.length, height / 5.2);
+  const diameter = Math.min(room / characters.length, height / (isShort ? 7.5 : 5.2));
   return (
-    <>
+    <View style={styles.spotlight}>
       <View style={styles.row}>
         {characters.map((character, index) => {
-          const isSpeaking = character.id === line.character_id;
+          const isSpeaking = index === speakerAt;
           return (
             <Lit key={character.id} isOn={isSpeaking}>
               <Avatar
@@ -37,10 +39,14 @@ export function Spotlight({ characterIds, cue: { line, isLearner } }: Props) {
           );
         })}
       </View>
-      <Text variant="strong" centered>
-        {isLearner ? t("dialogue.youAs", { name }) : name}
-      </Text>
-    </>
+      <View style={styles.row}>
+        <View style={{ flexGrow: speakerAt }} />
+        <Text variant="strong" centered style={{ minWidth: diameter }}>
+          {isLearner ? t("dialogue.youAs", { name }) : name}
+        </Text>
+        <View style={{ flexGrow: characters.length - 1 - speakerAt }} />
+      </View>
+    </View>
   );
 }
 
@@ -54,5 +60,6 @@ function Lit({ isOn, children }: { isOn: boolean; children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", justifyContent: "center", marginTop: space.sm },
+  spotlight: { alignSelf: "center", gap: space.xs },
+  row: { flexDirection: "row", justifyContent: "center" },
 });

@@ -1,32 +1,33 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { SpokenText } from "@/components/audio/SpokenText";
 import { Text } from "@/components/ui";
 import type { Sound } from "@/services/player/sound";
 import { selectPreferences } from "@/state/device/slice";
 import { useAppSelector } from "@/state/hooks";
-import { space } from "@/theme";
+import { space, useIsShort } from "@/theme";
 
 import { StageCaption } from "./StageCaption";
 import type { Cue } from "./track";
 
-/** The hugest type fits only this much text, and only on a screen this tall. */
+/** The larger type of a pair fits only this much text. */
 const SHORT_LINE = 40;
-const TALL_SCREEN = 720;
+const TYPE = ["stage", "display"] as const;
+const SHORT_SCREEN_TYPE = ["title", "heading"] as const;
 
 export function Subtitles({ cue: { line, words }, sound }: { cue: Cue; sound: Sound }) {
-  const { height } = useWindowDimensions();
+  const isShort = useIsShort();
   const shown = useAppSelector((state) => selectPreferences(state).subtitles);
-  const roomy = line.text_en.length <= SHORT_LINE ? "stage" : "display";
+  const [large, small] = isShort ? SHORT_SCREEN_TYPE : TYPE;
   return (
-    <View style={styles.subtitles}>
+    <View style={isShort ? styles.tight : styles.roomy}>
       <StageCaption line={line} />
       {(shown === "both" || shown === "english") && (
         <SpokenText
           text={line.text_en}
           sound={sound}
           spans={words}
-          variant={height >= TALL_SCREEN ? roomy : "title"}
+          variant={line.text_en.length <= SHORT_LINE ? large : small}
           centered
         />
       )}
@@ -39,4 +40,4 @@ export function Subtitles({ cue: { line, words }, sound }: { cue: Cue; sound: So
   );
 }
 
-const styles = StyleSheet.create({ subtitles: { gap: space.lg } });
+const styles = StyleSheet.create({ roomy: { gap: space.lg }, tight: { gap: space.xs } });

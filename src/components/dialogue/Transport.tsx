@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton, StepBar, Text, Touchable } from "@/components/ui";
 import { usePosition } from "@/hooks/usePlayer";
-import { radius, size, space } from "@/theme";
+import { radius, size, space, useIsShort } from "@/theme";
 
 import type { Cue } from "./track";
 import type { TrackControls } from "./useTrack";
@@ -12,9 +12,10 @@ import type { TrackControls } from "./useTrack";
 export function Transport({ cues, controls }: { cues: Cue[]; controls: TrackControls }) {
   const { t } = useTranslation();
   const { sound, index, speed, isPlaying } = controls;
+  const isShort = useIsShort();
   const heardMs = usePosition(sound, (ms) => ms - (ms % 1000));
   return (
-    <View style={styles.transport}>
+    <View style={!isShort && styles.roomy}>
       <StepBar step={index + 1} done={index + 1} total={cues.length} countHidden />
       <View style={styles.times}>
         <Text>{formatDuration(heardMs ?? cues[index]?.start_ms ?? 0)}</Text>
@@ -32,7 +33,7 @@ export function Transport({ cues, controls }: { cues: Cue[]; controls: TrackCont
         <IconButton
           icon={isPlaying ? "pause" : "play"}
           tone="primary"
-          size={92}
+          size={isShort ? 64 : 92}
           label={t(isPlaying ? "dialogue.pause" : "dialogue.play")}
           onPress={isPlaying ? controls.pause : controls.resume}
         />
@@ -41,7 +42,7 @@ export function Transport({ cues, controls }: { cues: Cue[]; controls: TrackCont
           onPress={controls.changeSpeed}
           style={styles.side}
         >
-          <Text variant="heading">{speed}×</Text>
+          <Text variant="button">{speed}×</Text>
         </Touchable>
       </View>
     </View>
@@ -49,7 +50,7 @@ export function Transport({ cues, controls }: { cues: Cue[]; controls: TrackCont
 }
 
 const styles = StyleSheet.create({
-  transport: { padding: space.sm },
+  roomy: { padding: space.sm },
   times: { flexDirection: "row", justifyContent: "space-between", marginTop: space.sm },
   buttons: { flexDirection: "row", alignItems: "center" },
   side: {

@@ -2,8 +2,7 @@ import prettyBytes from "pretty-bytes";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ConfirmSheet, FailureNotice, Screen, TopBar } from "@/components/ui";
-import { StatTiles } from "@/components/ui/StatTiles";
+import { Button, ConfirmSheet, FailureNotice, Screen, StatTiles, TopBar } from "@/components/ui";
 
 import { HeldUnits } from "./HeldUnits";
 import { useSpace } from "./useSpace";

@@ -2,8 +2,7 @@ import prettyBytes from "pretty-bytes";
 import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
 
-import { IconButton, ListCard, Row, Text } from "@/components/ui";
-import { SectionTitle } from "@/components/ui/SectionTitle";
+import { IconButton, ListCard, Row, SectionTitle, Text } from "@/components/ui";
 import type { UnitSummary } from "@/data/catalog";
 import { useEpisodeNumber } from "@/hooks/useCourse";
 import { selectUnitSummaries } from "@/state/course/selectors";

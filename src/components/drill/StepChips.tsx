@@ -1,21 +1,20 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui";
 import type { Drill } from "@/rules/drill";
-import { space } from "@/theme";
+import { space, useIsShort } from "@/theme";
 
-/** A shorter screen needs the room for the score and the tip, and has the step bar anyway. */
-const ROOMY_HEIGHT = 720;
 /** Chunks with more letters than this between them are numbered, to stay on one row. */
 const LETTERS_IN_ROW = 18;
 
 /** The way from the first chunk to the full line. */
 export function StepChips({ drill }: { drill: Drill }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const isShort = useIsShort();
   const chunks = drill.steps.slice(0, -1).map(({ text }) => text);
-  if (chunks.length === 0 || height < ROOMY_HEIGHT) return null;
+  // A short screen needs the room for the score and the tip, and has the step bar anyway.
+  if (chunks.length === 0 || isShort) return null;
   const doFit = chunks.join("").length <= LETTERS_IN_ROW;
   const labels = doFit ? chunks : chunks.map((_, i) => t("drill.part", { number: i + 1 }));
 

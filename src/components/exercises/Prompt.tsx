@@ -8,6 +8,8 @@ import { space } from "@/theme";
 
 /** A longer question is set smaller, so that its choices stay in view. */
 const SHORT_PROMPT = 44;
+/** English that follows a colon starts a line of its own. */
+const BEFORE_ENGLISH = /: (?=\*)/;
 
 /** The question. The heading face has no bold or italic, so its English stands out by colour. */
 export function Prompt({ type, prompt }: Pick<Exercise, "type" | "prompt">) {
@@ -20,7 +22,7 @@ export function Prompt({ type, prompt }: Pick<Exercise, "type" | "prompt">) {
         {t(`exercises.type.${type}`)}
       </Text>
       <Text variant={variant} role="heading" lang="es">
-        {emphasisRuns(question).map(({ text, emphasis }, index) =>
+        {emphasisRuns(question.replace(BEFORE_ENGLISH, ":\n")).map(({ text, emphasis }, index) =>
           emphasis === "none" ? (
             text
           ) : (

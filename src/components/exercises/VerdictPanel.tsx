@@ -24,7 +24,7 @@ export function VerdictPanel({ exercise, verdict, isLast, onNext }: Props) {
 
   return (
     <View style={[styles.panel, { backgroundColor: colors[`${tone}Tint`], paddingBottom }]}>
-      <ScrollView>
+      <ScrollView tabIndex={0}>
         <Announced message={spoken} urgent style={styles.texts}>
           <View style={styles.title}>
             <Icon name={correct ? "circle-check" : "circle-xmark"} color={tone} size={22} />

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, Text, Touchable } from "@/components/ui";
-import { EvenRow } from "@/components/ui/EvenRow";
+import { Button, EvenRow, Text, Touchable } from "@/components/ui";
 import { useTone } from "@/components/ui/tones";
 import { useHasLasted } from "@/hooks/useHasLasted";
 import type { Card } from "@/rules/cards";

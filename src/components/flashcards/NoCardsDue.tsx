@@ -2,8 +2,16 @@ import { useTranslation } from "react-i18next";
 
 import { Avatar } from "@/components/art/Avatar";
 import { castMember } from "@/components/art/person";
-import { Announced, Button, Chip, Loading, Message, Screen, TopBar } from "@/components/ui";
-import { StatTiles } from "@/components/ui/StatTiles";
+import {
+  Announced,
+  Button,
+  Chip,
+  Loading,
+  Message,
+  Screen,
+  StatTiles,
+  TopBar,
+} from "@/components/ui";
 import { useCourseNavigation } from "@/hooks/useCourseNavigation";
 import type { Rating } from "@/rules/cardSchedule";
 import { selectDeck } from "@/state/cards/selectors";

@@ -7,7 +7,7 @@ import { Chip, Notice } from "@/components/ui";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { selectLateScores } from "@/state/takes/selectors";
 import { dismissLateScore } from "@/state/takes/thunks";
-import { cardShadow, radius, size, space } from "@/theme";
+import { floatingShadow, radius, size, space } from "@/theme";
 
 /** Tells of pending scores as they arrive, over whatever screen is open. Good news comes as one. */
 export function LateScores() {
@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     padding: space.sm,
   },
-  raised: { borderRadius: radius.card, boxShadow: cardShadow },
+  raised: { borderRadius: radius.card, boxShadow: floatingShadow },
 });

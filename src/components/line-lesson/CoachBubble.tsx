@@ -5,12 +5,13 @@ import { Avatar } from "@/components/art/Avatar";
 import { castMember } from "@/components/art/person";
 import { Card } from "@/components/ui";
 import type { Coach } from "@/data/unit";
-import { space } from "@/theme";
+import { space, useIsCramped } from "@/theme";
 
 export function CoachBubble({ coach, children }: { coach: Coach; children: ReactNode }) {
+  const isCramped = useIsCramped();
   return (
     <View style={styles.row}>
-      <Avatar person={castMember(coach)} size={52} />
+      {!isCramped && <Avatar person={castMember(coach)} size={52} />}
       <Card color="tint" style={styles.bubble}>
         {children}
       </Card>
@@ -19,6 +20,6 @@ export function CoachBubble({ coach, children }: { coach: Coach; children: React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
-  bubble: { flex: 1, gap: space.xs, paddingVertical: space.md, borderBottomLeftRadius: space.xs },
+  row: { flexDirection: "row", alignItems: "flex-start", gap: space.sm },
+  bubble: { flex: 1, gap: space.xs, paddingVertical: space.md, borderTopLeftRadius: space.xs },
 });

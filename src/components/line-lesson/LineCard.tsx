@@ -60,7 +60,13 @@ export function LineCard({ line, playsAtOnce }: { line: Line; playsAtOnce: boole
 
 const styles = StyleSheet.create({
   card: { gap: space.xs },
-  speaker: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.md },
+  speaker: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
   controls: { flexDirection: "row", gap: space.md },
   name: { flexGrow: 1, flexShrink: 1 },
 });

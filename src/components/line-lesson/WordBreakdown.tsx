@@ -7,7 +7,7 @@ import { PlayButton } from "@/components/audio/PlayButton";
 import { Card, Divider, IconButton, Text, Touchable } from "@/components/ui";
 import type { Line } from "@/data/line";
 import { writtenWords } from "@/rules/writtenWords";
-import { radius, size, space } from "@/theme";
+import { radius, size, space, useIsCramped } from "@/theme";
 
 import { DictionaryEntry } from "./DictionaryEntry";
 import { PhoneticKey } from "./PhoneticKey";
@@ -29,6 +29,7 @@ type Detail = "symbols" | "dictionary";
 
 function WordRow({ line, text, position }: { line: Line; text: string; position: number }) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const [detail, setDetail] = useState<Detail | null>(null);
   const toggle = (wanted: Detail) => setDetail(detail === wanted ? null : wanted);
   const word = line.words.find((one) => one.position === position);
@@ -43,7 +44,7 @@ function WordRow({ line, text, position }: { line: Line; text: string; position:
           brief
         />
         <View style={styles.texts}>
-          <View style={styles.meaning}>
+          <View style={[styles.meaning, isCramped && styles.wide]}>
             <Text variant="heading" english>
               {text}
             </Text>
@@ -88,6 +89,7 @@ const styles = StyleSheet.create({
     marginRight: space.xs,
   },
   meaning: { flexGrow: 1, flexBasis: 96 },
+  wide: { flexBasis: "100%" },
   phonetic: {
     minWidth: size.target,
     minHeight: size.target,

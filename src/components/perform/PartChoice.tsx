@@ -11,7 +11,7 @@ import { selectPreferences } from "@/state/device/slice";
 import { setPreferences } from "@/state/device/thunks";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { selectRecital } from "@/state/performances/selectors";
-import { radius, space } from "@/theme";
+import { radius, space, useIsShort } from "@/theme";
 
 const PROMPTS = preferencesSchema.shape.performPrompt.unwrap().options;
 
@@ -21,6 +21,7 @@ export function PartChoice({ unit, onChoose }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const characters = useCharacters(unit.character_ids);
+  const isShort = useIsShort();
   const prompt = useAppSelector((state) => selectPreferences(state).performPrompt);
   const begun = useAppSelector((state) => selectRecital(state, unit.id));
 
@@ -33,7 +34,7 @@ export function PartChoice({ unit, onChoose }: Props) {
 
   return (
     <Screen header={<TopBar exit="close" />}>
-      <Scene scene={unit.scene} people={characters} style={styles.scene} />
+      {!isShort && <Scene scene={unit.scene} people={characters} style={styles.scene} />}
       <Text variant="display" role="heading">
         {t("perform.choose")}
       </Text>

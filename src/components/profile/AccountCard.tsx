@@ -2,8 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LinkRow } from "@/components/settings/LinkRow";
-import { ConfirmSheet, Icon, ListCard, Row } from "@/components/ui";
-import { SectionTitle } from "@/components/ui/SectionTitle";
+import { ConfirmSheet, Icon, ListCard, Row, SectionTitle } from "@/components/ui";
 import { selectIsOnline } from "@/state/device/slice";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { selectIdentity } from "@/state/session/selectors";

@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { PlaybackNotice } from "@/components/audio/PlaybackNotice";
 import { LinkRow } from "@/components/settings/LinkRow";
-import { IconBadge, ListCard, Loading, Notice, Row } from "@/components/ui";
-import { SectionTitle } from "@/components/ui/SectionTitle";
+import { IconBadge, ListCard, Loading, Notice, Row, SectionTitle } from "@/components/ui";
 import { useAppSelector, useServices } from "@/state/hooks";
 import { selectHasLibrary } from "@/state/learner/selectors";
 import { selectPerformances } from "@/state/performances/selectors";

@@ -8,7 +8,7 @@ import { useShare } from "@/hooks/useShare";
 import { selectUnitSummary } from "@/state/course/selectors";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { deletePerformance } from "@/state/performances/thunks";
-import { size, space, useColors } from "@/theme";
+import { size, space, useColors, useIsCramped } from "@/theme";
 
 import { PerformanceCaption } from "./PerformanceCaption";
 import { usePerformancePlayer } from "./usePerformancePlayer";
@@ -23,6 +23,7 @@ export const PerformanceRow = memo(function PerformanceRow({ performance }: Prop
   const share = useShare(performance);
   const failure = player.failure ?? share.failure;
   const isElsewhere = failure === "not_found" && performance.status === "saved";
+  const isCramped = useIsCramped();
   const action = player.isPlaying ? "stop" : "play";
   return (
     <View role="group" aria-label={title} style={styles.performance}>
@@ -34,7 +35,7 @@ export const PerformanceRow = memo(function PerformanceRow({ performance }: Prop
           isBusy={player.isBusy}
           onPress={player.toggle}
         />
-        <View style={styles.caption}>
+        <View style={[styles.caption, isCramped && styles.wide]}>
           <PerformanceCaption performance={performance} title={title} />
         </View>
         <View style={styles.actions}>
@@ -109,6 +110,7 @@ const styles = StyleSheet.create({
   performance: { padding: space.md, gap: space.sm },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
   caption: { flexGrow: 1, flexBasis: 3 * size.target, paddingLeft: space.md },
+  wide: { flexBasis: "75%" },
   actions: { flexDirection: "row", marginLeft: "auto", marginRight: -space.sm },
   unseen: { opacity: 0 },
 });

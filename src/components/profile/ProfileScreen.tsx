@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { Screen, TopBar } from "@/components/ui";
-import { StatTiles } from "@/components/ui/StatTiles";
+import { Screen, StatTiles, TopBar } from "@/components/ui";
 import { useAppSelector } from "@/state/hooks";
 import { selectLevel, selectProgressByLine, selectStreak } from "@/state/learner/selectors";
 

@@ -9,9 +9,9 @@ import {
   Loading,
   Row,
   Screen,
+  SectionTitle,
   TopBar,
 } from "@/components/ui";
-import { SectionTitle } from "@/components/ui/SectionTitle";
 import { useLoaded } from "@/hooks/useLoaded";
 
 import { LibraryGroup } from "./LibraryGroup";

@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
 
+import type { ScreenProps } from "@/app/routes";
 import { Screen, Text, TopBar } from "@/components/ui";
 import { useServices } from "@/state/hooks";
 
 import { Topic } from "./Topic";
 
-export function PrivacyScreen() {
+export function PrivacyScreen({ navigation }: ScreenProps<"Privacy">) {
   const { t } = useTranslation();
   const { mediaStore } = useServices();
   const topics = [
@@ -16,8 +17,10 @@ export function PrivacyScreen() {
     ["device", "mobile-screen"],
     ["deletion", "trash"],
   ] as const;
+  // A visitor who came by a link has no screen behind this one.
+  const leave = () => (navigation.canGoBack() ? navigation.goBack() : navigation.popTo("Welcome"));
   return (
-    <Screen header={<TopBar exit="back" title={t("settings.privacy.title")} />}>
+    <Screen header={<TopBar exit="back" onExit={leave} title={t("settings.privacy.title")} />}>
       <Text variant="lead">{t("settings.privacy.intro")}</Text>
       {topics.map(([topic, icon]) => (
         <Topic

@@ -7,24 +7,26 @@ import { PLACEMENTS } from "@/data/learner";
 import { COACHES } from "@/data/unit";
 import { useAppDispatch } from "@/state/hooks";
 import { choosePlacement } from "@/state/learner/thunks";
+import { useIsShort } from "@/theme";
 
 const ICONS = { from_zero: "seedling", knows_some: "comment-dots" };
 
 export function PlacementScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isShort = useIsShort();
   return (
     <Screen
       hero={
-        <Hero height={280}>
-          <Group people={COACHES.map(castMember)} size={200} />
+        <Hero height={isShort ? 120 : 280}>
+          <Group people={COACHES.map(castMember)} size={isShort ? 112 : 200} />
         </Hero>
       }
     >
-      <Text variant="display" role="heading">
+      <Text variant={isShort ? "title" : "display"} role="heading">
         {t("signIn.placement.title")}
       </Text>
-      <Text variant="lead" color="muted">
+      <Text variant={isShort ? "body" : "lead"} color="muted">
         {t("signIn.placement.intro")}
       </Text>
       {PLACEMENTS.map((placement) => (

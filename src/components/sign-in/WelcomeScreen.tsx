@@ -5,13 +5,14 @@ import type { ScreenProps } from "@/app/routes";
 import { castMember } from "@/components/art/person";
 import { Group } from "@/components/art/Group";
 import { Button, Card, Hero, Screen, Text } from "@/components/ui";
-import { radius, size, space } from "@/theme";
+import { radius, size, space, useIsShort } from "@/theme";
 
 const CAST = [castMember("ben"), castMember("ana"), castMember("grace")];
 
 export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
+  const isShort = useIsShort();
   return (
     <Screen
       hero={
@@ -43,7 +44,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
       }
     >
       <View style={styles.pitch}>
-        <Text variant="hero" role="heading">
+        <Text variant={isShort ? "stage" : "hero"} role="heading">
           {t("common.appName")}
         </Text>
         <Text variant="lead" color="muted">

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, type ViewProps } from "react-native";
 
-import { radius, size, space, useColors } from "@/theme";
+import { radius, size, space, useColors, useIsCramped } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -19,6 +19,7 @@ type Props = Pick<ViewProps, "style"> & {
 
 export function Button({ label, onPress, tone = "primary", icon, disabled, busy, style }: Props) {
   const colors = useColors();
+  const isCramped = useIsCramped();
   const { fill, ink } = useTone(tone, disabled);
   return (
     <Touchable
@@ -30,9 +31,9 @@ export function Button({ label, onPress, tone = "primary", icon, disabled, busy,
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon name={icon} size={16} color={ink} />
+        icon && !isCramped && <Icon name={icon} size={16} color={ink} />
       )}
-      <Text variant={fill ? "button" : "strong"} color={ink} centered style={styles.label}>
+      <Text variant="button" color={ink} centered style={styles.label}>
         {label}
       </Text>
     </Touchable>

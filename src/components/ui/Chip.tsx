@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     minWidth: size.target,
     justifyContent: "center",
+    paddingVertical: 2,
   },
 });

@@ -43,14 +43,15 @@ export function ChoiceGroup<Value>({ label, options, value, onChange }: Props<Va
 }
 
 const styles = StyleSheet.create({
-  group: { gap: space.xs },
+  group: { gap: 6 },
   options: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   option: {
     flexGrow: 1,
+    minWidth: size.target,
     maxWidth: "100%",
     minHeight: size.target,
     justifyContent: "center",
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     borderRadius: radius.sheet,
   },
 });

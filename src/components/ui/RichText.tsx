@@ -7,7 +7,7 @@ import { Text, type Props as TextProps } from "./Text";
 
 type Props = Omit<TextProps, "children"> & { children: string };
 
-/** A Spanish note, in which **bold** is the English being taught. */
+/** A Spanish note, in which **bold** is the English being taught, and *italics* other English. */
 export function RichText({ children, ...rest }: Props) {
   return (
     <Text {...(!rest.english && { lang: "es" })} {...rest}>
@@ -15,11 +15,7 @@ export function RichText({ children, ...rest }: Props) {
         emphasis === "none" ? (
           text
         ) : (
-          <NativeText
-            key={index}
-            lang={emphasis === "bold" ? "en" : undefined}
-            style={styles[emphasis]}
-          >
+          <NativeText key={index} lang="en" style={styles[emphasis]}>
             {text}
           </NativeText>
         ),

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: space.md,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingVertical: 10,
   },
   texts: { flex: 1 },
 });

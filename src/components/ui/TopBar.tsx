@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
-    paddingHorizontal: space.xs,
+    padding: space.xs,
   },
   noExit: { paddingLeft: space.lg },
   noActions: { paddingRight: space.lg },

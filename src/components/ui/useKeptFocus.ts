@@ -2,7 +2,13 @@ import { useEffect, useRef } from "react";
 import { Platform, type View } from "react-native";
 
 const canHoldFocus = (target: unknown): target is HTMLElement =>
-  target instanceof HTMLElement && target.offsetParent !== null && !target.matches(":disabled");
+  target instanceof HTMLElement &&
+  target.offsetParent !== null &&
+  !target.matches(":disabled, [inert], [inert] *");
+
+/** Going back into a field would bring up the keyboard unasked. */
+const canRegainFocus = (target: unknown): target is HTMLElement =>
+  canHoldFocus(target) && !target.matches(":read-write");
 
 function giveFocus(element: HTMLElement) {
   if (element.tabIndex < 0) {
@@ -22,21 +28,31 @@ export function useKeptFocus(isInFront: boolean) {
 
   useEffect(() => {
     const screen: unknown = ref.current;
-    if (Platform.OS !== "web" || !isInFront || !(screen instanceof HTMLElement)) return;
+    if (Platform.OS !== "web" || !(screen instanceof HTMLElement)) return;
+    // A tab that is not open still lies behind the one that is.
+    screen.inert = !isInFront;
+    if (!isInFront) return;
+
+    const restore = () => {
+      if (canHoldFocus(document.activeElement)) return;
+      giveFocus(lastPath.current.find(canRegainFocus) ?? screen);
+    };
+    let frame = requestAnimationFrame(restore);
+    const restoreSoon = () => {
+      cancelAnimationFrame(frame);
+      frame = requestAnimationFrame(restore);
+    };
     const remember = (event: Event) => (lastPath.current = event.composedPath());
-    const restore = () => giveFocus(lastPath.current.find(canHoldFocus) ?? screen);
-    const removals = new MutationObserver(() => {
-      if (document.activeElement === document.body) restore();
-    });
-    const arrival = requestAnimationFrame(() => {
-      if (!canHoldFocus(document.activeElement)) restore();
-      removals.observe(screen, { childList: true, subtree: true });
-    });
+
+    const changes = new MutationObserver(restoreSoon);
+    changes.observe(screen, { childList: true, subtree: true, attributeFilter: ["disabled"] });
     screen.addEventListener("focusin", remember);
+    screen.addEventListener("focusout", restoreSoon);
     return () => {
-      cancelAnimationFrame(arrival);
-      removals.disconnect();
+      cancelAnimationFrame(frame);
+      changes.disconnect();
       screen.removeEventListener("focusin", remember);
+      screen.removeEventListener("focusout", restoreSoon);
     };
   }, [isInFront]);
 

@@ -12,7 +12,7 @@ import { useAppSelector } from "@/state/hooks";
 import { selectLineProgress } from "@/state/learner/selectors";
 import type { RootState } from "@/state/reducer";
 import { selectIsAwaitingScore } from "@/state/takes/selectors";
-import { radius, useColors } from "@/theme";
+import { radius, useColors, useIsCramped } from "@/theme";
 
 const MARK = 24;
 
@@ -48,11 +48,13 @@ function MasteryMark({ line }: { line: Line }) {
   const { t } = useTranslation();
   const colors = useColors();
   const standing = useAppSelector((state) => selectStanding(state, line));
-  if (standing === "next") return <Chip label={t("unit.resumeHere")} />;
+  const isCramped = useIsCramped();
+  if (standing === "next" && !isCramped) return <Chip label={t("unit.mark.next")} />;
   return (
     <View role="img" aria-label={t(`unit.mark.${standing}`)}>
       {standing === "mastered" && <IconBadge icon="check" tone="right" size={MARK} />}
       {standing === "pending" && <IconBadge icon="hourglass-half" tone="cue" size={MARK} />}
+      {standing === "next" && <IconBadge icon="play" tone="primary" size={MARK} />}
       {standing === "open" && <View style={[styles.ring, { borderColor: colors.outline }]} />}
     </View>
   );

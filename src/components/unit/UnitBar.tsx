@@ -4,14 +4,17 @@ import { DownloadButton } from "@/components/downloads/DownloadButton";
 import { Text, TopBar } from "@/components/ui";
 import type { Unit } from "@/data/unit";
 import { useEpisodeNumber } from "@/hooks/useCourse";
+import { useIsCramped } from "@/theme";
 
 export function UnitBar({ unit }: { unit: Unit }) {
   const { t } = useTranslation();
   const number = useEpisodeNumber(unit.id);
+  const episode = t("course.episode", { number });
+  const isCramped = useIsCramped();
   return (
     <TopBar exit="back" actions={<DownloadButton unitIds={[unit.id]} />}>
       <Text variant="strong">
-        {t("course.episode", { number })} · {t(`course.scene.${unit.scene}`)}
+        {isCramped ? episode : `${episode} · ${t(`course.scene.${unit.scene}`)}`}
       </Text>
     </TopBar>
   );

@@ -49,11 +49,11 @@ export const course = {
     mastered_one: ["¡Dominaste «{{line}}»!", "You mastered “{{line}}”!"],
     mastered_other: ["¡Dominaste {{count}} líneas más!", "You mastered {{count}} more lines!"],
     passed: [
-      "Aprobaste «{{line}}». Solo faltan sus ejercicios.",
-      "You passed “{{line}}”. Only its exercises are left.",
+      "Aprobaste «{{line}}» y solo faltan sus ejercicios.",
+      "You passed “{{line}}” and only its exercises are left.",
     ],
     failed: [
-      "Aún no apruebas «{{line}}». Dila una vez más.",
+      "«{{line}}» aún no está aprobada. Dila una vez más.",
       "You haven't passed “{{line}}” yet. Say it once more.",
     ],
     open: ["Ir a la línea", "Go to the line"],

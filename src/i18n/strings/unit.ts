@@ -12,8 +12,8 @@ export const unit = {
   learn: ["Aprender líneas", "Learn lines"],
   perform: ["Actuar", "Perform"],
   performHint: ["Domina todas las líneas", "Master every line"],
-  resumeHere: ["Sigue aquí", "Continue here"],
   mark: {
+    next: ["Sigue aquí", "Continue here"],
     mastered: ["Dominada", "Mastered"],
     pending: ["Puntuación pendiente", "Score pending"],
     open: ["Por dominar", "Not mastered yet"],
