@@ -3,11 +3,11 @@ import { test } from "@playwright/test";
 import { layoutFaults } from "./layoutFaults";
 import { takeTour } from "./tour";
 
-/** The last is the size that the tour travels in. */
+/** Each differs in size from the one before, so the app measures anew. The tour travels in the last. */
 const VIEWS = [
   { name: "320", width: 320, height: 568, textSize: "100%" },
-  { name: "820", width: 820, height: 1180, textSize: "100%" },
   { name: "large-text", width: 390, height: 844, textSize: "200%" },
+  { name: "820", width: 820, height: 1180, textSize: "100%" },
   { name: "390", width: 390, height: 844, textSize: "100%" },
 ];
 

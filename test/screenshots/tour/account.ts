@@ -8,8 +8,8 @@ const PAGES = [
   ["performances", "/perfil/actuaciones", "Mis actuaciones"],
   ["delete-account", "/perfil/eliminar", "Eliminar cuenta"],
   ["settings", "/ajustes", "Ajustes"],
-  ["downloads", "/ajustes/descargas", "En este dispositivo"],
-  ["about", "/ajustes/acerca-de", "Acerca de Tu Turno"],
+  ["downloads", "/ajustes/descargas", "Descargas y espacio"],
+  ["about", "/ajustes/acerca-de", "Escucha, practica, actúa"],
   ["licences", "/ajustes/licencias", "Licencias"],
   ["privacy", "/privacidad", "Privacidad"],
 ];

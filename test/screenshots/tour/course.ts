@@ -38,6 +38,8 @@ export function tourCourse(test: Tour) {
     await stop("unit-intro", heading(page, "Anteriormente"));
     await visit("/nivel");
     await stop("level-up", heading(page, "¡Llegaste al nivel A2!"));
+    await visit("/curso-completo");
+    await stop("paywall-owned", heading(page, "¡El curso es tuyo!"));
     await visit(`/episodio/${finale.id}`);
     await stop("unit-three-speakers", heading(page, finale.title_en));
     await visit(`/historia/${course.units[4].story_id}`);

@@ -1,4 +1,4 @@
-import { course } from "../../support";
+import { recordButton } from "../../support";
 import { field, openEditor, publishSwitch, seedDraft } from "../../support/editor";
 import { button } from "../../support/lesson";
 import { heading, text } from "../../support/screens";
@@ -9,11 +9,15 @@ export function tourEditor(test: Tour) {
     const draft = await seedDraft(editor);
     const unit = `/editor/unidad/${draft.id}`;
     await openEditor(page, editor);
-    await stop("editor-units", text(page, `1. ${course.units[0].title_en}`).last());
+    await stop("editor-units", text(page, /Solo lectura/));
     await page.getByRole("searchbox").fill("zzzz");
     await stop("editor-no-match", text(page, "Sin resultados"));
     await visit("/editor/historias");
     await stop("editor-stories", button(page, "Nueva historia"));
+    await visit(unit);
+    await button(page, "Vista previa").click();
+    await stop("editor-preview", button(page, /^Escuchar el diálogo/));
+    await button(page, "Salir").click();
     await visit(`${unit}/detalles`);
     await stop("editor-details", heading(page, "Detalles"));
     await visit(`${unit}/personajes`);
@@ -27,6 +31,12 @@ export function tourEditor(test: Tour) {
 
     await visit(`${unit}/linea/${draft.lines[0].id}`);
     await stop("editor-line", field(page, "Traducción"));
+    await button(page, "Micrófono").first().click();
+    await stop("editor-recording", recordButton(page));
+    await button(page, "Cancelar").click();
+    await button(page, /^Palabras/).click();
+    await field(page, "Significado de free").scrollIntoViewIfNeeded();
+    await stop("editor-words", field(page, "Significado de free"));
     await button(page, /^Ejercicios/).click();
     await button(page, "Agregar ejercicio").click();
     await stop("editor-exercise-types", button(page, /^Gramática Elegir/));

@@ -56,6 +56,17 @@ export function tourLesson(test: Tour) {
     await stop("map-locked-unit", heading(page, "Todavía no"));
   });
 
+  test("a drill that keeps going wrong", async ({ page, stop }) => {
+    const otherWords = await voiceOfWords(lines[2], { from: 0, to: 2 });
+    await openLesson(page, lines[3]);
+    await button(page, "Practicar").click();
+    for (let miss = 0; miss < 3; miss++) {
+      await say(page, otherWords);
+      await page.getByRole("img", { name: /de 100$/ }).waitFor();
+    }
+    await stop("drill-missed", button(page, "Omitir"));
+  });
+
   test.describe(() => {
     test.use({ permissions: [] });
 

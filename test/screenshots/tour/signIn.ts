@@ -38,8 +38,9 @@ export function tourSignIn(test: Tour) {
 
   test("a course that cannot be fetched", async ({ page, signInAs, stop }) => {
     const fail = await stallReads(page, "catalog");
-    fail();
     await signInAs();
+    await stop("map-loading", page.getByRole("progressbar", { name: "Cargando…" }));
+    fail();
     await stop("map-failed", heading(page, "No pudimos traer el curso"));
   });
 }
