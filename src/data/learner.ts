@@ -105,7 +105,6 @@ export const attemptSchema = z.object({
   score: scoreSchema,
   created_at: instantSchema,
 });
-export type Attempt = z.infer<typeof attemptSchema>;
 
 /** users/{uid}/performances/{id} */
 export const performanceSchema = z.object({
