@@ -45,7 +45,7 @@ characters:
     name: Kate
     story: cinco-minutos
     role: Jefa de Daniel
-    look: { head: mediumBangs2, skin: "d08b5b", clothes: "e279c7", hair: "724133" }
+    look: { head: mediumBangs2, skin: "ffdbb4", clothes: "e279c7", hair: "b58143" }
     voice: { base: rms, formants: 1.18, pitch: 185 }
     voice_label: Voz firme
     sample: Hello. I'm Kate. I work with Daniel.
