@@ -1,10 +1,11 @@
 import { BricolageGrotesque_800ExtraBold } from "@expo-google-fonts/bricolage-grotesque/800ExtraBold";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import FontAwesome6 from "@expo/vector-icons/FontAwesome6";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useFonts } from "expo-font";
 import { hide as hideSplash } from "expo-splash-screen";
-import { useEffect } from "react";
+import { memo, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
@@ -20,12 +21,12 @@ const FONT_FILES = {
   [fonts.display]: BricolageGrotesque_800ExtraBold,
   [fonts.regular]: Inter_400Regular,
   [fonts.strong]: Inter_600SemiBold,
+  // Otherwise each icon would load it, and be drawn twice.
+  ...FontAwesome6.StyledIconSet("solid").font,
 };
 
 export function Root() {
-  const { t, i18n } = useTranslation();
-  const { page } = useColors();
-  const { isDark } = useLook();
+  const { i18n } = useTranslation();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const isStarting = useAppSelector((state) => selectSessionStatus(state) === "starting");
   const language = useAppSelector((state) => selectPreferences(state).language);
@@ -37,8 +38,13 @@ export function Root() {
 
   // A browser swaps a font in when it arrives; a phone must have it before the first text.
   const canShowText = hasFonts || fontError || Platform.OS === "web";
-  if (isStarting || !canShowText) return null;
+  return isStarting || !canShowText ? null : <Navigation />;
+}
 
+const Navigation = memo(function Navigation() {
+  const { t } = useTranslation();
+  const { page } = useColors();
+  const { isDark } = useLook();
   return (
     <NavigationContainer
       linking={linking}
@@ -53,4 +59,4 @@ export function Root() {
       <RootStack />
     </NavigationContainer>
   );
-}
+});

@@ -22,7 +22,8 @@ import { encode, readSaved } from "./format";
 const SHELVES = { launch: 8, library: 32 };
 type Shelf = keyof typeof SHELVES;
 
-const shardSchema = z.array(learnerRecordSchema);
+/** Compiled, as a launch checks thousands of records. */
+const shardSchema = z.compile(z.array(learnerRecordSchema));
 
 function copiesOf(record: LearnerRecord): [Shelf, LearnerRecord][] {
   if (record.kind === "attempts") return [];

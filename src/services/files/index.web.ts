@@ -59,6 +59,7 @@ export const files: FileArea = {
     revokeUrls(path);
   },
   async uri(path) {
+    if (objectUrls.has(path)) return objectUrls.get(path)!;
     const blob = await blobAt(path);
     const url = objectUrls.get(path) ?? URL.createObjectURL(blob);
     objectUrls.set(path, url);

@@ -11,9 +11,11 @@ function unreachable(error: unknown): never {
   throw new Failure("offline", error);
 }
 
+const pathOf = (key: string) => `assets/${key}`;
+
 /** A web app's assets lie on its server, so playing them offline takes a copy. */
 async function copy(key: string): Promise<string> {
-  const path = `assets/${key}`;
+  const path = pathOf(key);
   if (await files.exists(path)) return path;
   const response = await fetch(Asset.fromModule(bundledMedia[key]!).uri).catch(unreachable);
   if (!response.ok) throw new Failure("busy");
@@ -23,10 +25,12 @@ async function copy(key: string): Promise<string> {
 
 // A second write would revoke the address that the first one is being played from.
 const copying = sharedByKey<string>();
-const copyOf = (key: string) => copying(key, () => copy(key));
+
+const withCopy = <T>(key: string, open: (path: string) => Promise<T>) =>
+  open(pathOf(key)).catch(() => copying(key, () => copy(key)).then(open));
 
 export const appAssets: AppAssets = {
   has: (key) => key in bundledMedia,
-  uri: async (key) => files.uri(await copyOf(key)),
-  bytes: async (key) => files.readBytes(await copyOf(key)),
+  uri: (key) => withCopy(key, files.uri),
+  bytes: (key) => withCopy(key, files.readBytes),
 };

@@ -25,8 +25,8 @@ export function createMedia(assets: AppAssets, files: FileArea, store: MediaStor
   const localPath = (key: MediaKey) =>
     fetching(key, async () => {
       if (!store) throw new Failure("not_found");
-      const path = await store.cache(key);
-      if (!(await files.exists(noteOf(key)))) await files.write(noteOf(key), path);
+      const [path, isNoted] = await Promise.all([store.cache(key), files.exists(noteOf(key))]);
+      if (!isNoted) await files.write(noteOf(key), path);
       return path;
     });
 

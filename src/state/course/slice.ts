@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, freeze, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Catalog } from "@/data/catalog";
 import type { FailureKind } from "@/data/failure";
@@ -19,6 +19,7 @@ const initialState: CourseState = {
   unitFailures: {},
 };
 
+// What comes frozen is spared Immer's walk through all its parts.
 export const courseSlice = createSlice({
   name: "course",
   initialState,
@@ -27,7 +28,7 @@ export const courseSlice = createSlice({
       state.catalogFailure = null;
     },
     catalogLoaded(state, { payload }: PayloadAction<Catalog>) {
-      state.catalog = payload;
+      state.catalog = freeze(payload);
     },
     catalogFailed(state, { payload }: PayloadAction<FailureKind>) {
       state.catalogFailure = payload;
@@ -36,7 +37,7 @@ export const courseSlice = createSlice({
       delete state.unitFailures[id];
     },
     unitLoaded(state, { payload }: PayloadAction<Unit>) {
-      state.units[payload.id] = payload;
+      state.units[payload.id] = freeze(payload);
     },
     unitFailed(state, { payload }: PayloadAction<{ id: string; failure: FailureKind }>) {
       state.unitFailures[payload.id] = payload.failure;
@@ -44,7 +45,7 @@ export const courseSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(accountOpened, (state, { payload }) => {
-      state.catalog = payload.catalog;
+      state.catalog = freeze(payload.catalog);
     }),
 });
 

@@ -1,4 +1,4 @@
-import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, freeze, original, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Place } from "@/data/local";
 import type { DataOf, FollowedKind, LearnerRecord } from "@/data/records";
@@ -31,6 +31,8 @@ function absorb(state: LearnerState, records: LearnerRecord[]) {
     if (held && isSameData(data, held)) continue;
     (news[record.kind] ??= { ...before[record.kind] })[record.id] = data;
   }
+  // Nor does Immer walk through a table that is frozen already.
+  for (const table of Object.values(news)) freeze(table);
   Object.assign(state, news);
 }
 
