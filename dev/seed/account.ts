@@ -43,11 +43,11 @@ const masteredLinesOf = (unit: Unit, uid: string, now: string): LineProgress[] =
     return settleMastery(withExercisesPassed(drilled, exerciseIds), line, unit.level);
   });
 
-function recordsOf(identity: Identity, state: AccountState) {
+function recordsOf(identity: Identity, state: AccountState, units: Unit[]) {
   const { placement = "from_zero", unitsPerformed, linesMastered } = state;
   const now = new Date().toISOString();
-  const performed = first(shippedUnits, unitsPerformed);
-  const next = shippedUnits[performed.length];
+  const performed = first(units, unitsPerformed);
+  const next = units[performed.length];
   const studied =
     next && linesMastered !== undefined
       ? [...performed, { ...next, lines: first(next.lines, linesMastered) }]
@@ -60,7 +60,7 @@ function recordsOf(identity: Identity, state: AccountState) {
     completed_unit_ids: performed.map((unit) => unit.id),
   };
   return {
-    user: withStanding(user, shippedUnits.map(summaryOf)),
+    user: withStanding(user, units.map(summaryOf)),
     progress: studied.flatMap((unit) => masteredLinesOf(unit, identity.uid, now)),
   };
 }
@@ -89,12 +89,13 @@ const entitle = (uid: string) =>
 export async function seedAccount(
   { email, password }: Login,
   state: AccountState,
+  units: Unit[] = shippedUnits,
 ): Promise<string> {
   const [existing] = (await getAuth().getUsers([{ email }])).users;
   if (existing) return existing.uid;
 
   const account = await getAuth().createUser({ email, password });
-  await writeRecords(recordsOf({ uid: account.uid, email }, state));
+  await writeRecords(recordsOf({ uid: account.uid, email }, state, units));
   if (state.entitled) await entitle(account.uid);
   if (state.editor) await assignRole(account, "editor");
   return account.uid;

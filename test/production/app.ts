@@ -14,15 +14,23 @@ const EXAMPLE_SETTINGS = {
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: "demo-example",
 };
 
+export const WEB_LIMIT_KB = 800;
+
 const exportFolder = fromRoot("artifacts/production/app");
 
-/** Exports the production entry for every platform, as readable JavaScript with source maps. */
-export async function exportApp() {
+/** Exports the production entry, as readable JavaScript with source maps. */
+export async function exportApp(platform: "all" | "web") {
   // Metro caches settings with the code. In its usual folder, these could end up in a release.
   const cacheFolder = await temporaryFolder();
   await runOrFail(
     localProgram("expo"),
-    ["export", "--platform=all", "--no-bytecode", "--source-maps", `--output-dir=${exportFolder}`],
+    [
+      "export",
+      `--platform=${platform}`,
+      "--no-bytecode",
+      "--source-maps",
+      `--output-dir=${exportFolder}`,
+    ],
     { env: { ...process.env, ...EXAMPLE_SETTINGS, TMPDIR: cacheFolder } },
   );
 }

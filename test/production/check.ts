@@ -5,11 +5,9 @@ import { PASS_MARK } from "@/rules/score";
 import { enterLocalEnvironment } from "../../dev/stack/environment";
 import { runCommand } from "../../dev/stack/lifetime";
 import { testStack } from "../emulator/stack";
-import { bundlesFor, exportApp, gzippedKilobytes } from "./app";
+import { bundlesFor, exportApp, gzippedKilobytes, WEB_LIMIT_KB } from "./app";
 import { installFunctions, scoreFirstLine } from "./functions";
 import { leaksIn, scriptsIn } from "./leaks";
-
-const WEB_LIMIT_KB = 800;
 
 let hasFailed = false;
 
@@ -28,7 +26,7 @@ runCommand(async () => {
   enterLocalEnvironment(testStack.ports);
 
   console.log("Exporting the production app…");
-  await exportApp();
+  await exportApp("all");
   for (const platform of ["android", "ios", "web"]) {
     await checkForLeaks(platform, await bundlesFor(platform));
   }

@@ -8,14 +8,14 @@ import { buildWebApp, serveWebApp } from "./webBuild";
 const SCORERS = 3;
 
 /** A take that met a cold scorer on a busy machine would go pending instead of being scored. */
-async function warmScorers() {
+export async function warmScorers(count: number) {
   const { call } = await newClient();
-  await Promise.all(Array.from({ length: SCORERS }, () => call("scoreTake", { warm: true })));
+  await Promise.all(Array.from({ length: count }, () => call("scoreTake", { warm: true })));
 }
 
 async function prepareServer() {
   await prepareStack();
-  await Promise.all([publishShippedCourse(mediaUrl), warmScorers()]);
+  await Promise.all([publishShippedCourse(mediaUrl), warmScorers(SCORERS)]);
 }
 
 /** Serves the built app on the test stack, with the shipped course published. */

@@ -11,10 +11,19 @@ import { fromRoot } from "../../dev/stack/environment";
 import { localProgram, runOrFail } from "../../dev/stack/programs";
 import { testStack } from "../emulator/stack";
 
-const INPUTS = ["src", "dev", "assets", "content/built", "app.config.ts", "package-lock.json"];
+const INPUTS = [
+  "src",
+  "dev",
+  "assets",
+  "content/built",
+  "app.config.ts",
+  "scripts/metroConfig.js",
+  "package-lock.json",
+];
 const NOT_BUNDLED = /^(\.|__tests__$|node_modules$)/;
 
-const buildFolder = fromRoot("dev/dist");
+const devProject = fromRoot("dev");
+const buildFolder = path.join(devProject, "dist");
 const fingerprintFile = path.join(buildFolder, "fingerprint.txt");
 
 function filesAt(location: string): string[] {
@@ -25,11 +34,19 @@ function filesAt(location: string): string[] {
 }
 
 function fingerprintInputs(): string {
-  const hash = createHash("sha256");
+  const hash = createHash("sha256").update(process.env.EXPO_UNSTABLE_TREE_SHAKING ?? "");
   for (const file of INPUTS.flatMap((input) => filesAt(fromRoot(input)))) {
     hash.update(file).update(readFileSync(file));
   }
   return hash.digest("hex");
+}
+
+export const exportForWeb = (project: string) =>
+  runOrFail(localProgram("expo"), ["export", "--platform=web"], { cwd: project });
+
+export async function serveExport(project: string, port: number) {
+  const server = createServer(sirv(path.join(project, "dist"), { single: true, etag: true }));
+  await once(server.listen(port, testStack.host), "listening");
 }
 
 /** Exports the development entry for the web, unless the last export had the same inputs. */
@@ -39,11 +56,8 @@ export async function buildWebApp() {
 
   console.log("Exporting the web app…");
   await rm(fingerprintFile, { force: true });
-  await runOrFail(localProgram("expo"), ["export", "--platform=web"], { cwd: fromRoot("dev") });
+  await exportForWeb(devProject);
   await writeFile(fingerprintFile, fingerprint);
 }
 
-export async function serveWebApp() {
-  const server = createServer(sirv(buildFolder, { single: true, etag: true }));
-  await once(server.listen(testStack.ports.app, testStack.host), "listening");
-}
+export const serveWebApp = () => serveExport(devProject, testStack.ports.app);
