@@ -1,7 +1,8 @@
-import { course, newAccount, signIn } from "../../support";
+import { course, signIn } from "../../support";
 import { button } from "../../support/lesson";
 import { seedPerformances } from "../../support/performances";
 import { heading, text } from "../../support/screens";
+import { newRegular } from "./regular";
 import type { Tour } from "./stops";
 
 const PAGES = [
@@ -29,7 +30,7 @@ export function tourAccount(test: Tour) {
   });
 
   test("the profile, settings and paywall", async ({ page, context, stop, visit }) => {
-    const account = await newAccount({ unitsPerformed: 2 });
+    const account = await newRegular();
     await seedPerformances(account.uid, 5);
     await signIn(page, account);
     await button(page, "Perfil").click();
