@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { Icon } from "@/components/ui";
@@ -18,7 +19,7 @@ export type Props = {
 };
 
 /** A person's bare picture. Their name always stands nearby, so it is decoration. */
-export function Face({ person, size, mood, facingLeft, silhouette }: Props) {
+export const Face = memo(function Face({ person, size, mood, facingLeft, silhouette }: Props) {
   const colors = useColors();
   const source = useMediaSource((mood && person.mood_photo_urls[mood]) ?? person.photo_url);
   if (!source) return <Icon name="user" size={size / 2.5} color="lineArt" />;
@@ -30,6 +31,6 @@ export function Face({ person, size, mood, facingLeft, silhouette }: Props) {
       style={[{ width: size, height: size }, facingLeft && isDrawn(person) && styles.mirrored]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

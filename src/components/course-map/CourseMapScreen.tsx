@@ -28,8 +28,8 @@ export function CourseMapScreen() {
       <FlatList
         data={chapters}
         renderItem={renderChapter}
-        initialNumToRender={2}
-        maxToRenderPerBatch={2}
+        initialNumToRender={1}
+        maxToRenderPerBatch={1}
         windowSize={7}
         ListHeaderComponent={chapters.length > 0 ? MapHeader : null}
         ListEmptyComponent={<EmptyMap />}

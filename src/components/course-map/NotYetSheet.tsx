@@ -16,7 +16,9 @@ export function NotYetSheet({ blocker, onClose }: Props) {
       onClose={onClose}
       footer={<Button tone="soft" label={t("common.understood")} onPress={onClose} />}
     >
-      <Text color="muted">{t("course.notYet.message", { number, title: blocker.title_en })}</Text>
+      <Text color="muted" english="quoted">
+        {t("course.notYet.message", { number, title: blocker.title_en })}
+      </Text>
     </Sheet>
   );
 }

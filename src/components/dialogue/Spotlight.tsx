@@ -23,7 +23,9 @@ export function Spotlight({ characterIds, cue: { line, isLearner } }: Props) {
   const room = Math.min(width, size.column) - 2 * space.lg;
   const diameter = Math.min(room / characters.length, height / (isShort ? 7.5 : 5.2));
   return (
-    <View style={styles.spotlight}>
+    <View
+      style={[styles.spotlight, !isShort && { marginTop: diameter / 5, marginBottom: space.md }]}
+    >
       <View style={styles.row}>
         {characters.map((character, index) => {
           const isSpeaking = index === speakerAt;

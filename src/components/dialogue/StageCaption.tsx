@@ -2,12 +2,14 @@ import { StyleSheet } from "react-native";
 
 import { RichText } from "@/components/ui";
 import type { Line } from "@/data/line";
+import { useIsShort } from "@/theme";
 
 /** What happens on stage just before a line. */
 export function StageCaption({ line }: { line: Line }) {
+  const variant = useIsShort() ? "small" : "body";
   if (!line.caption_es) return null;
   return (
-    <RichText centered style={styles.caption}>
+    <RichText variant={variant} centered style={styles.caption}>
       {line.caption_es}
     </RichText>
   );

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { SpokenText } from "@/components/audio/SpokenText";
 import { Text } from "@/components/ui";
@@ -10,34 +10,26 @@ import { space, useIsShort } from "@/theme";
 import { StageCaption } from "./StageCaption";
 import type { Cue } from "./track";
 
-/** The larger type of a pair fits only this much text. */
+/** The hugest type fits only this much text. */
 const SHORT_LINE = 40;
-const TYPE = ["stage", "display"] as const;
-const SHORT_SCREEN_TYPE = ["title", "heading"] as const;
+const ROOMY = { short: "stage", long: "display", meaning: "lead", gap: space.lg } as const;
+const TIGHT = { short: "title", long: "heading", meaning: "body", gap: space.sm } as const;
 
 export function Subtitles({ cue: { line, words }, sound }: { cue: Cue; sound: Sound }) {
-  const isShort = useIsShort();
+  const { short, long, meaning, gap } = useIsShort() ? TIGHT : ROOMY;
   const shown = useAppSelector((state) => selectPreferences(state).subtitles);
-  const [large, small] = isShort ? SHORT_SCREEN_TYPE : TYPE;
+  const variant = line.text_en.length <= SHORT_LINE ? short : long;
   return (
-    <View style={isShort ? styles.tight : styles.roomy}>
+    <View style={{ gap }}>
       <StageCaption line={line} />
       {(shown === "both" || shown === "english") && (
-        <SpokenText
-          text={line.text_en}
-          sound={sound}
-          spans={words}
-          variant={line.text_en.length <= SHORT_LINE ? large : small}
-          centered
-        />
+        <SpokenText text={line.text_en} sound={sound} spans={words} variant={variant} centered />
       )}
       {(shown === "both" || shown === "spanish") && (
-        <Text variant={shown === "both" ? "lead" : "title"} lang="es" centered>
+        <Text variant={shown === "both" ? meaning : "title"} lang="es" centered>
           {line.text_es}
         </Text>
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ roomy: { gap: space.lg }, tight: { gap: space.xs } });

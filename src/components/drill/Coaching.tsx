@@ -54,6 +54,7 @@ export function Coaching({ controls, line, coach }: Props) {
             {word && (
               <Chip
                 label={t("drill.practiceWord", { word: word.text })}
+                english="quoted"
                 icon="microphone"
                 tone="card"
                 onPress={() => takeDetour([word])}

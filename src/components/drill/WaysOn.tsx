@@ -30,7 +30,7 @@ function Buttons({ controls: { session, goOn, takeDetour }, onCannotSpeak }: Pro
   return (
     <>
       <Button {...way} tone="link" style={styles.grow} />
-      {skip && <Button label={skip} tone="soft" onPress={goOn} style={styles.grow} />}
+      {skip && <Button label={skip} tone="soft" onPress={goOn} />}
     </>
   );
 }

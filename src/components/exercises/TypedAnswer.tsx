@@ -25,6 +25,7 @@ export function TypedAnswer({ given, verdict, onChange, onSubmit }: Props) {
       onSubmitEditing={() => onSubmit()}
       readOnly={verdict !== null}
       maxLength={MAX_ANSWER_LENGTH}
+      lang="en"
       autoFocus
       // A Spanish keyboard would "correct" English, and an English one would give it away.
       autoCorrect={false}

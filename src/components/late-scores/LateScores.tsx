@@ -36,6 +36,7 @@ export function LateScores() {
         <Notice
           kind={outcome === "failed" ? "waiting" : "success"}
           title={t("course.lateScore.title")}
+          english="quoted"
           message={t(`course.lateScore.${outcome}`, { count: shown.length, line })}
         >
           {outcome !== "mastered" && (

@@ -23,7 +23,7 @@ export function CourseOpen() {
       </Text>
       <Notice kind="success" message={t("paywall.outcome.active")} />
       {next && (
-        <Text variant="lead" color="muted">
+        <Text color="muted" english="quoted">
           {t("paywall.open.first", { number, title: next.title_en })}
         </Text>
       )}

@@ -28,6 +28,7 @@ export function PaywallFrame(props: Props) {
           <IconButton
             icon="xmark"
             tone="card"
+            size={40}
             label={t("common.close")}
             onPress={navigation.goBack}
           />
@@ -43,4 +44,4 @@ export function PaywallFrame(props: Props) {
   );
 }
 
-const styles = StyleSheet.create({ exit: { position: "absolute", left: space.xs, zIndex: 1 } });
+const styles = StyleSheet.create({ exit: { position: "absolute", left: space.sm, zIndex: 1 } });

@@ -109,7 +109,7 @@ function DeleteButton({ performance, title }: Props & { title: string }) {
 const styles = StyleSheet.create({
   performance: { padding: space.md, gap: space.sm },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
-  caption: { flexGrow: 1, flexBasis: 3 * size.target, paddingLeft: space.md },
+  caption: { flexGrow: 1, flexBasis: 2 * size.target, paddingLeft: space.md },
   wide: { flexBasis: "75%" },
   actions: { flexDirection: "row", marginLeft: "auto", marginRight: -space.sm },
   unseen: { opacity: 0 },

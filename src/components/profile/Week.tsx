@@ -8,13 +8,13 @@ import { selectStreak, selectWeek } from "@/state/learner/selectors";
 import { space } from "@/theme";
 
 export function Week() {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const week = useAppSelector(selectWeek);
   const hasStreak = useAppSelector((state) => selectStreak(state) > 0);
   const hasPracticedToday = week.some(({ isToday, isActive }) => isToday && isActive);
   const nudge = hasStreak ? "profile.week.keep" : "profile.week.start";
-  const nameOf = (day: string, weekday: "long" | "narrow") =>
-    noonOf(day).toLocaleDateString(i18n.language, { weekday });
+  const weekdays = t("profile.week.fromSunday").split(" ");
+  const nameOf = (day: string) => weekdays[noonOf(day).getDay()]!;
   return (
     <Card style={styles.card}>
       <View style={styles.days}>
@@ -24,7 +24,7 @@ export function Week() {
             accessible
             role="img"
             aria-label={t(isActive ? "profile.week.active" : "profile.week.idle", {
-              day: nameOf(day, "long"),
+              day: nameOf(day),
             })}
             style={styles.day}
           >
@@ -34,7 +34,7 @@ export function Week() {
               size={34}
             />
             <Text variant={isToday ? "label" : "small"} color={isToday ? "ink" : "muted"}>
-              {nameOf(day, "narrow")}
+              {nameOf(day).charAt(0).toUpperCase()}
             </Text>
           </View>
         ))}

@@ -47,10 +47,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    padding: space.sm,
     borderRadius: radius.card,
   },
-  filled: { minHeight: size.button },
+  filled: { minHeight: size.button, paddingHorizontal: space.lg },
   label: { flexShrink: 1 },
 });

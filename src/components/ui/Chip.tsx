@@ -3,15 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { radius, size, space } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
-import { Text } from "./Text";
+import { Text, type Props as TextProps } from "./Text";
 import { useTone, type Tone } from "./tones";
 import { Touchable } from "./Touchable";
 
-type Props = {
+type Props = Pick<TextProps, "english"> & {
   label: string;
   tone?: Tone;
   icon?: IconName;
-  english?: boolean;
   /** Makes the chip a button, with a full-size target around it. */
   onPress?: () => void;
 };

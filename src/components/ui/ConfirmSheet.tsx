@@ -26,7 +26,9 @@ export function ConfirmSheet({ title, message, confirmLabel, onConfirm, onClose 
         </>
       }
     >
-      <Text color="muted">{message}</Text>
+      <Text color="muted" english="quoted">
+        {message}
+      </Text>
     </Sheet>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useColors } from "@/theme";
+import { radius, size, useColors } from "@/theme";
 
 import { TopBar, type Props as TopBarProps } from "./TopBar";
 
@@ -12,8 +12,15 @@ type Props = Pick<TopBarProps, "exit" | "onExit"> & { height: number; children: 
 export function Hero({ height, exit, onExit, children }: Props) {
   const { top } = useSafeAreaInsets();
   const backgroundColor = useColors().backdrop;
+  const isInset = useWindowDimensions().width > size.column;
   return (
-    <View style={[styles.hero, { backgroundColor, minHeight: height + top, paddingTop: top }]}>
+    <View
+      style={[
+        styles.hero,
+        isInset && styles.inset,
+        { backgroundColor, minHeight: height + top, paddingTop: top },
+      ]}
+    >
       {children}
       {exit && (
         <View style={[styles.bar, { top }]}>
@@ -26,5 +33,6 @@ export function Hero({ height, exit, onExit, children }: Props) {
 
 const styles = StyleSheet.create({
   hero: { justifyContent: "flex-end", alignItems: "center", overflow: "hidden" },
+  inset: { borderBottomLeftRadius: radius.sheet, borderBottomRightRadius: radius.sheet },
   bar: { position: "absolute", left: 0, right: 0 },
 });

@@ -5,7 +5,7 @@ import { radius, space, Theme, useColors, useIsCramped } from "@/theme";
 
 import { Announced } from "./Announced";
 import { Icon, type IconName } from "./Icon";
-import { Text } from "./Text";
+import { Text, type Props as TextProps } from "./Text";
 
 const KINDS = {
   info: { fill: "tint", ink: "accent", icon: "circle-info" },
@@ -14,7 +14,7 @@ const KINDS = {
   error: { fill: "wrongTint", ink: "wrong", icon: "triangle-exclamation" },
 } as const;
 
-type Props = {
+type Props = Pick<TextProps, "english"> & {
   kind?: keyof typeof KINDS;
   icon?: IconName;
   title?: string;
@@ -32,7 +32,7 @@ export function Notice(props: Props) {
   );
 }
 
-function NoticeBox({ kind = "info", icon, title, message, children }: Props) {
+function NoticeBox({ kind = "info", icon, title, message, english, children }: Props) {
   const colors = useColors();
   const isCramped = useIsCramped();
   const look = KINDS[kind];
@@ -45,7 +45,7 @@ function NoticeBox({ kind = "info", icon, title, message, children }: Props) {
       {!isCramped && <Icon name={icon ?? look.icon} color={look.ink} />}
       <View style={styles.texts}>
         {!!title && <Text variant="strong">{title}</Text>}
-        <Text>{message}</Text>
+        <Text english={english}>{message}</Text>
         {!!children && <View style={styles.actions}>{children}</View>}
       </View>
     </Announced>

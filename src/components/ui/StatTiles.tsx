@@ -33,5 +33,5 @@ export function StatTiles({ stats }: { stats: Stat[] }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 0, paddingVertical: space.md, paddingHorizontal: space.xs },
+  tile: { flexGrow: 1, gap: 0, paddingVertical: space.md, paddingHorizontal: space.xs },
 });

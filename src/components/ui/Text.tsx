@@ -6,11 +6,22 @@ export type Props = TextProps & {
   variant?: TextVariant;
   color?: ColorName;
   centered?: boolean;
-  /** Makes a screen reader switch to its English voice. */
-  english?: boolean;
+  /** Makes a screen reader switch to its English voice, for all of it or for what is «quoted». */
+  english?: boolean | "quoted";
 };
 
 const ENGLISH = { lang: "en", accessibilityLanguage: "en-US" };
+
+const withEnglishQuotes = (sentence: string) =>
+  sentence.split(/(«.+»)/).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <NativeText key={index} {...ENGLISH}>
+        {part}
+      </NativeText>
+    ),
+  );
 
 export function Text({
   variant = "body",
@@ -18,6 +29,7 @@ export function Text({
   centered,
   english,
   style,
+  children,
   ...rest
 }: Props) {
   const colors = useColors();
@@ -25,9 +37,11 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={typography[variant].maxScale}
       style={[variants[variant], { color: colors[color] }, centered && styles.centered, style]}
-      {...(english && ENGLISH)}
+      {...(english === true && ENGLISH)}
       {...rest}
-    />
+    >
+      {english === "quoted" ? withEnglishQuotes(String(children)) : children}
+    </NativeText>
   );
 }
 

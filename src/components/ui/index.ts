@@ -28,4 +28,5 @@ export { Text } from "./Text";
 export { TextField } from "./TextField";
 export { TopBar } from "./TopBar";
 export { Touchable } from "./Touchable";
+export { useBrowserBack } from "./useBrowserBack";
 export { Waveform } from "./Waveform";

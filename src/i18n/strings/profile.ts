@@ -8,6 +8,10 @@ export const profile = {
   lines_one: ["Línea", "Line"],
   lines_other: ["Líneas", "Lines"],
   week: {
+    fromSunday: [
+      "domingo lunes martes miércoles jueves viernes sábado",
+      "Sunday Monday Tuesday Wednesday Thursday Friday Saturday",
+    ],
     active: ["{{day}}: practicaste", "{{day}}: you practiced"],
     idle: ["{{day}}: sin práctica", "{{day}}: no practice"],
     done: ["Hoy ya practicaste. ¡Sigue así!", "You practiced today. Keep it up!"],

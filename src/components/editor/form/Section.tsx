@@ -77,6 +77,5 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: space.sm,
-    rowGap: space.xs,
   },
 });

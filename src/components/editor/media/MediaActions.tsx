@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MAX_TAKE_MS } from "@/audio/silence";
-import { Chip, ConfirmSheet, FailureNotice, Notice, Text } from "@/components/ui";
+import { Chip, ConfirmSheet, FailureNotice, IconButton, Notice, Text } from "@/components/ui";
 import { fileKindOf, MAX_MEGABYTES } from "@/rules/editing/mediaFiles";
 import { FORMAT_NAMES } from "@/services/picker";
 import { emptySlot, type Target } from "@/state/editor/uploads";
@@ -47,7 +47,13 @@ export function MediaActions({ label, target, script, hasFile }: Props) {
         )}
         <Chip icon="upload" label={t("editor.media.pick")} onPress={picker.run} />
         {hasFile && (
-          <Chip tone="quiet" label={t("editor.media.remove")} onPress={() => setSheet("remove")} />
+          <IconButton
+            icon="trash"
+            tone="quiet"
+            size={40}
+            label={t("editor.media.remove")}
+            onPress={() => setSheet("remove")}
+          />
         )}
         {picker.isBusy && <Spinner />}
       </ChipRow>

@@ -11,7 +11,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 import { Provider } from "react-redux";
 
 import { Stack, unitScreens } from "@/app/Stack";
-import { Chip, Icon, Text } from "@/components/ui";
+import { Chip, Icon, Text, useBrowserBack } from "@/components/ui";
 import type { Preview } from "@/state/editor/preview";
 import { space, useColors } from "@/theme";
 
@@ -24,6 +24,8 @@ export function PreviewWindow({ unitId, preview, onClose }: Props) {
   const insets = useSafeAreaInsets();
   const theme = useTheme();
   const navigation = useNavigationContainerRef();
+  const goBack = () => (navigation.canGoBack() ? navigation.goBack() : onClose());
+  useBrowserBack(goBack);
   useEffect(() => () => void preview.close(), [preview]);
 
   return (
@@ -32,7 +34,7 @@ export function PreviewWindow({ unitId, preview, onClose }: Props) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={t("editor.preview.title")}
-      onRequestClose={() => (navigation.canGoBack() ? navigation.goBack() : onClose())}
+      onRequestClose={goBack}
     >
       <View style={[styles.banner, { backgroundColor: colors.cue, paddingTop: insets.top }]}>
         <Icon name="eye" size={16} color="onCue" />
