@@ -4,7 +4,7 @@ import { Dimensions, PixelRatio, Platform } from "react-native";
 import { createObservable } from "@/services/observable";
 
 /** A row of a picture, text and a mark needs this width, at the usual text size. */
-const LEAST_WIDTH = 280;
+const LEAST_WIDTH = 300;
 const ROOMY_HEIGHT = 720;
 
 const textScale = () =>

@@ -12,6 +12,7 @@ export type Props = TextInputProps & {
   label: string;
   /** For a field whose purpose the screen already shows. Screen readers still get the label. */
   labelHidden?: boolean;
+  lang?: string;
   hint?: string;
   error?: string;
   ref?: Ref<TextInput>;
