@@ -26,6 +26,7 @@ export function CourseMapScreen() {
   return (
     <Screen fixed inTabs header={<MapBar />}>
       <FlatList
+        tabIndex={0}
         data={chapters}
         renderItem={renderChapter}
         initialNumToRender={1}

@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button, IconBadge, Loading, Message } from "@/components/ui";
 import { selectCatalogStatus } from "@/state/course/selectors";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { syncNow } from "@/state/sync/thunks";
+import { space } from "@/theme";
 
 const REASONS = {
   ready: { icon: "masks-theater", title: "course.empty.title", message: "course.empty.message" },
@@ -19,7 +21,9 @@ export function EmptyMap() {
   const { icon, title, message } = REASONS[status];
   return (
     <Message picture={<IconBadge icon={icon} size={96} />} title={t(title)} message={t(message)}>
-      <Button label={t("common.retry")} onPress={() => dispatch(syncNow())} />
+      <Button label={t("common.retry")} onPress={() => dispatch(syncNow())} style={styles.retry} />
     </Message>
   );
 }
+
+const styles = StyleSheet.create({ retry: { minWidth: "60%", marginTop: space.sm } });

@@ -26,7 +26,7 @@ export function Message({ picture, title, message, children }: Props) {
           {message}
         </Text>
       )}
-      {!!children && <View style={styles.action}>{children}</View>}
+      {children}
     </View>
   );
 }
@@ -39,5 +39,4 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.sm,
   },
-  action: { minWidth: "60%", maxWidth: "100%", marginTop: space.sm },
 });

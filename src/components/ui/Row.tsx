@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { size, space, type ColorName, type TextVariant } from "@/theme";
+import { size, space, useIsCramped, type ColorName, type TextVariant } from "@/theme";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -21,9 +21,10 @@ type Props = {
 
 /** One row of a `ListCard`. */
 export function Row({ title, detail, leading, trailing, onPress, ...look }: Props) {
+  const hasRoomForPicture = !useIsCramped() || !trailing;
   const content = (
     <>
-      {leading}
+      {hasRoomForPicture && leading}
       <View style={styles.texts}>
         <Text variant={look.titleVariant} color={look.titleColor} english={look.english}>
           {title}

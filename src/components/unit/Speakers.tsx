@@ -22,7 +22,7 @@ export function Speakers({ unit }: { unit: Unit }) {
           <Touchable
             key={id}
             onPress={() => navigation.navigate("Character", { characterId: id })}
-            style={styles.name}
+            style={[styles.name, isCramped && styles.fitted]}
           >
             <Text variant="strong" style={sideOf(index)}>
               {name}
@@ -42,7 +42,8 @@ export function Speakers({ unit }: { unit: Unit }) {
 const styles = StyleSheet.create({
   scene: { borderRadius: radius.card },
   names: { flexDirection: "row", gap: space.sm },
-  name: { flex: 1, minHeight: size.target, paddingTop: space.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minHeight: size.target, paddingTop: space.sm },
+  fitted: { flexBasis: "auto" },
   left: { textAlign: "left" },
   centre: { textAlign: "center" },
   right: { textAlign: "right" },

@@ -59,9 +59,9 @@ function SpeakerCard({ character }: { character: Character }) {
   const isCramped = useIsCramped();
   const isMet = useAppSelector((state) => selectMetCharacterIds(state).has(character.id));
   return (
-    <Card style={styles.speaker}>
-      <Avatar person={character} size={isCramped ? 48 : 84} />
-      <View style={styles.texts}>
+    <Card style={[styles.speaker, !isCramped && styles.row]}>
+      <Avatar person={character} size={84} />
+      <View style={isCramped ? styles.wide : styles.texts}>
         {!isMet && (
           <Text variant="eyebrow" color="accent">
             {t("unit.newFace")}
@@ -78,6 +78,8 @@ function SpeakerCard({ character }: { character: Character }) {
 }
 
 const styles = StyleSheet.create({
-  speaker: { flexDirection: "row", alignItems: "center", gap: space.md, padding: space.md },
+  row: { flexDirection: "row", alignItems: "center" },
+  speaker: { alignItems: "flex-start", gap: space.md, padding: space.md },
+  wide: { alignSelf: "stretch" },
   texts: { flex: 1 },
 });
