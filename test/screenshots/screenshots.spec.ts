@@ -2,6 +2,7 @@ import { test } from "@playwright/test";
 
 import { layoutFaults } from "./layoutFaults";
 import { takeTour } from "./tour";
+import { untilSettled } from "./tour/stops";
 
 /** Each differs in size from the one before, so the app measures anew. The tour travels in the last. */
 const VIEWS = [
@@ -10,12 +11,6 @@ const VIEWS = [
   { name: "820", width: 820, height: 1180, textSize: "100%" },
   { name: "390", width: 390, height: 844, textSize: "100%" },
 ];
-
-/** React answers a change in one frame, and what it measures then in the next. */
-async function twoFrames() {
-  await new Promise(requestAnimationFrame);
-  await new Promise(requestAnimationFrame);
-}
 
 function isDrawn() {
   // A larger view shows pictures that this one has not asked for.
@@ -34,7 +29,7 @@ takeTour(async (page, stop) => {
     await page.setViewportSize({ width, height });
     for (const colorScheme of ["dark", "light"] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.evaluate(twoFrames);
+      await untilSettled(page);
       await page.screenshot({ path: `artifacts/screenshots/${name}-${colorScheme}/${stop}.png` });
     }
     const faults = await page.evaluate(layoutFaults);

@@ -11,12 +11,24 @@ type Fixtures = {
   visit: (address: string) => Promise<void>;
 };
 
+/** Lets fades end. React then answers in one frame, and to what it measured in the next. */
+export const untilSettled = (page: Page) =>
+  page.evaluate(async () => {
+    const fades = document
+      .getAnimations()
+      .filter(({ effect }) => effect.getTiming().iterations === 1);
+    await Promise.allSettled(fades.map(({ finished }) => finished));
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+
 export const touring = (inspect: Inspect) =>
   test.extend<Fixtures>({
     stop: ({ page }, provide) =>
       provide((name, sign) =>
         test.step(name, async () => {
           await expect(sign.first()).toBeVisible();
+          await untilSettled(page);
           await inspect(page, name);
         }),
       ),
