@@ -21,6 +21,7 @@ const SAID_AS = new Map([
   ["apt", ["apartment", "apt"]],
   ["prof", ["professor"]],
   ["vs", ["versus"]],
+  ["cannot", ["cannot", "can't"]],
   ["alright", ["all right"]],
   ["everyday", ["every day"]],
   ["goodbye", ["goodbye", "good bye"]],

@@ -10,12 +10,12 @@ export const SLIPPED = {
   full: ["Take a look.", "look", "Luke"],
   cat: ["This is my bag.", "bag", "bug"],
   cut: ["I need a cup.", "cup", "cap"],
-  bed: ["This is my bed.", "bed", "bad"],
+  bed: ["This is my pet.", "pet", "pat"],
   boat: ["It's a new boat.", "boat", "bought"],
   bought: ["She studies law.", "law", "low"],
   v: ["It's my vote.", "vote", "boat"],
   b: ["It's the best.", "best", "vest"],
-  z: ["I like the zoo.", "zoo", "sue"],
+  z: ["I like your eyes.", "eyes", "ice"],
   s: ["Take a sip.", "sip", "zip"],
   sh: ["I like your shoes.", "shoes", "choose"],
   ch: ["It's my chair.", "chair", "share"],
@@ -24,7 +24,7 @@ export const SLIPPED = {
   th_voiced: ["I know those.", "those", "doze"],
   th_voiceless: ["It's number three.", "three", "tree"],
   h: ["Hold the door.", "Hold", "Old"],
-  e_before_s: ["State your name.", "State", "Estate"],
+  e_before_s: ["State your name.", "State", "Ess tate"],
   dropped_ending: ["I need time.", "time", "tie"],
 } as const;
 

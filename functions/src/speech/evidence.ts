@@ -4,6 +4,7 @@ import type { Wording } from "./expectedWords";
 import { findWords, SHORTEST_PAUSE, type FoundWord } from "./findWords";
 import type { Frames } from "./frames";
 import { gapsAround, type Gap } from "./gaps";
+import { holdsSpeech } from "./holdsSpeech";
 import { FRAME_MS } from "./network/melBands";
 import type { Fit, Recogniser } from "./recogniser";
 import { rivalsOf, type Rival } from "./rivals";
@@ -45,7 +46,7 @@ export function gatherEvidence(
   wordings: Wording[],
   recogniser: Recogniser,
 ): Evidence {
-  const found = findWords(frames, wordings);
+  const found = holdsSpeech(frames) ? findWords(frames, wordings) : [];
   const words = found.map((word, i) => ({ ...word, rivals: rivalsOf(frames, found, i) }));
   const { right, free } = recogniser.recognise(
     withoutGaps(samples, found),

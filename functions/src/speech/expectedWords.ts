@@ -31,7 +31,10 @@ function variantsOf(word: string, lookUp: LookUp): Phones[] {
 }
 
 function expectedWord(text: string, lookUp: LookUp): ExpectedWord {
-  const opposites = oppositesOf(text).flatMap((word) => variantsOf(word, lookUp));
+  const opposites = oppositesOf(text).flatMap(([first, ...rest]) => {
+    const ending = rest.flatMap((word) => variantsOf(word, lookUp)[0]!);
+    return variantsOf(first!, lookUp).map((phones) => [...phones, ...ending]);
+  });
   return { text, variants: variantsOf(text, lookUp), opposites };
 }
 

@@ -1,5 +1,5 @@
 import type { ExpectedWord, Wording } from "./expectedWords";
-import { bestOf, type Frames, type Misfits } from "./frames";
+import type { Frames } from "./frames";
 import { atExtraCost, either, start, through, type Paths, type Stretch } from "./paths";
 import { sum } from "./sums";
 
@@ -12,26 +12,14 @@ type Step = (FoundPhone & Pick<FoundWord, "word" | "wording">) | null;
 /** A gap of fewer frames is only the mouth closing for a consonant. */
 export const SHORTEST_PAUSE = 8;
 
-/** For each frame: speech that is not in the line, and the «eh» or «mm» of someone thinking. */
-const OTHER_SPEECH_COST = 3.5;
-const HESITATION_COST = 1.5;
-const HESITATIONS = ["EH", "EY", "AH", "AA", "AE", "M"];
-
 /** About what it costs to squeeze a word in where it was not said. */
 const leavingOutCost = ({ words }: Wording) =>
   10 + 7 * sum(words.map(({ variants }) => variants[0]!.length));
 
-export const hesitationIn = (frames: Frames): Misfits =>
-  bestOf(HESITATIONS.flatMap((phone) => frames.native[phone]!));
-
 /** Places a line's words in a take, in order. Any may be left out, and anything may lie between. */
 export function findWords(frames: Frames, wordings: Wording[]): FoundWord[] {
-  const between = bestOf([
-    frames.silence,
-    bestOf([hesitationIn(frames)], HESITATION_COST),
-    new Float32Array(frames.count).fill(OTHER_SPEECH_COST),
-  ]);
-  const withGap = (paths: Paths<Step>) => either([paths, through(paths, [between], () => null)]);
+  const withGap = (paths: Paths<Step>) =>
+    either([paths, through(paths, [frames.between], () => null)]);
 
   const throughWording = (before: Paths<Step>, wording: Wording) =>
     wording.words.reduce((paths, word) => {

@@ -16,7 +16,12 @@ type PhoneMisfits = Record<string, Misfits[]>;
 export type Frames = {
   count: number;
   energies: number[];
+  /** Below 1 kHz, where a voice stands out from a hiss. */
+  voiceEnergies: number[];
   silence: Misfits;
+  hesitation: Misfits;
+  /** Against whatever may lie between words. */
+  between: Misfits;
   /** Against American English. */
   native: PhoneMisfits;
   /** Against that or a Spanish accent, whichever is closer. */
@@ -24,9 +29,15 @@ export type Frames = {
 };
 
 const STATE_COUNT = PHONES.length * STATES_PER_PHONE;
+const VOICE_BANDS = 14;
 /** One odd frame, such as a click, should not sink a word. */
 const WORST_MISFIT = 8;
+
+/** What a frame costs as an accent, as the «eh» or «mm» of someone thinking, and as other speech. */
 const ACCENT_COST = 0.7;
+const HESITATION_COST = 1.5;
+const OTHER_SPEECH_COST = 3.5;
+const HESITATIONS = ["EH", "EY", "AH", "AA", "AE", "M"];
 
 /** Frame by frame, the best of several sounds, at an extra cost. */
 export function bestOf(rows: Misfits[], cost = 0): Misfits {
@@ -65,5 +76,18 @@ export function framesOf(samples: Samples): Frames {
       return standIns ? bestOf([own, bestOf(standIns, ACCENT_COST)]) : own;
     }),
   );
-  return { count: energies.length, energies, silence: native[SILENCE]![0]!, native, accented };
+  const silence = native[SILENCE]![0]!;
+  const hesitation = bestOf(HESITATIONS.flatMap((phone) => native[phone]!));
+  const otherSpeech = silence.map(() => OTHER_SPEECH_COST);
+  const between = bestOf([silence, bestOf([hesitation], HESITATION_COST), otherSpeech]);
+  return {
+    count: energies.length,
+    energies,
+    voiceEnergies: frameEnergies(power, VOICE_BANDS),
+    silence,
+    hesitation,
+    between,
+    native,
+    accented,
+  };
 }

@@ -1,4 +1,4 @@
-import { hesitationIn, type FoundWord } from "./findWords";
+import type { FoundWord } from "./findWords";
 import type { Frames } from "./frames";
 import { mean } from "./sums";
 
@@ -16,10 +16,9 @@ export const framesOfSound = (gap: Gap, sound: Sound): number =>
 
 export function gapsAround(found: FoundWord[], frames: Frames): Gap[] {
   const voice = mean(found.flatMap(({ from, to }) => frames.energies.slice(from, to)));
-  const hesitation = hesitationIn(frames);
   const sounds = frames.energies.map((energy, i): Sound => {
     if (frames.silence[i]! < CLOSE_FIT || energy < voice * BACKGROUND_SHARE) return "quiet";
-    return hesitation[i]! < CLOSE_FIT ? "hesitation" : "speech";
+    return frames.hesitation[i]! < CLOSE_FIT ? "hesitation" : "speech";
   });
   return [...found, undefined].map((next, i) => sounds.slice(found[i - 1]?.to, next?.from));
 }

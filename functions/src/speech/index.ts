@@ -25,7 +25,8 @@ export async function assessTake({ text, range, samples: whole }: Take): Promise
     const wordings = wordingsOf(written.join(" "), (word) => recogniser.lookUp(word));
     return gatherEvidence({ samples, frames: framesOf(samples) }, wordings, recogniser);
   });
-  return takeScoreOf(written, { words: markWords(evidence), gaps: evidence.gaps }, durationMs(cut));
+  const words = markWords(evidence, written.length);
+  return takeScoreOf(written, { words, gaps: evidence.gaps }, durationMs(cut));
 }
 
 let isWarm = false;

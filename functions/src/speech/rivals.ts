@@ -1,5 +1,5 @@
 import { SHORTEST_PAUSE, type FoundWord } from "./findWords";
-import { bestOf, type Frames } from "./frames";
+import { bestOf, type Frames, type Misfits } from "./frames";
 import { hold, start, type Stretch } from "./paths";
 import type { Phones } from "./phones";
 import { nearMisses, type NearMiss } from "./slips";
@@ -10,8 +10,9 @@ export type Rival = Omit<NearMiss, "change"> & {
   networkLead: number;
 };
 
-/** Frames of a pause that a rival may reach into: room for an «e» before an «s». */
-const REACH = 12;
+/** Frames of a pause that a rival may reach into: room for an «e» before, and a «not» after. */
+const REACH_BEFORE = 12;
+const REACH_AFTER = 40;
 const MOST_RIVALS = 4;
 const HOPELESS_LEAD = -20;
 
@@ -24,8 +25,8 @@ function surroundingsOf(found: FoundWord[], index: number, frameCount: number): 
   const before = last && from - last.to < SHORTEST_PAUSE ? last : null;
   const after = next && next.from - to < SHORTEST_PAUSE ? next : null;
   return {
-    from: before?.from ?? Math.max(last?.to ?? 0, from - REACH),
-    to: after?.to ?? Math.min(next?.from ?? frameCount, to + REACH),
+    from: before?.from ?? Math.max(last?.to ?? 0, from - REACH_BEFORE),
+    to: after?.to ?? Math.min(next?.from ?? frameCount, to + REACH_AFTER),
     before: before?.phone,
     after: after?.phone,
   };
@@ -33,15 +34,15 @@ function surroundingsOf(found: FoundWord[], index: number, frameCount: number): 
 
 /** The neighbouring sounds may grow or shrink, as a rival need not be as long as the word. */
 function misfitWithin(frames: Frames, { from, to, before, after }: Surroundings) {
-  const orHolding = (cost: Float32Array, neighbour?: string) => {
-    const sounds = [frames.silence, ...(neighbour ? frames.accented[neighbour]! : [])];
+  const orHolding = (cost: Float32Array, neighbour: string | undefined, pause: Misfits) => {
+    const sounds = neighbour ? [frames.silence, ...frames.accented[neighbour]!] : [pause];
     return bestOf([cost, hold(cost, bestOf(sounds.map((sound) => sound.subarray(from, to))))]);
   };
-  const entry = orHolding(start(to - from).cost, before);
+  const entry = orHolding(start(to - from).cost, before, frames.silence);
   return (said: Phones) => {
     const sounds = said.flatMap((phone) => frames.native[phone]!);
     const exit = sounds.reduce((cost, sound) => hold(cost, sound.subarray(from, to)), entry);
-    return orHolding(exit, after).at(-1)!;
+    return orHolding(exit, after, frames.between).at(-1)!;
   };
 }
 

@@ -11,17 +11,9 @@ import { sum } from "./sums";
 const FILLER = "xxx";
 const LEFT_OUT = { mark: "missed", slip: null, span: null, need: 3 } as const;
 
-/** Frames of other speech that make one word, and the least that a word between two others has. */
+/** Frames of other speech that count as one word. An «eh» is not other speech. */
 const WORD_FRAMES = 35;
-const SHORT_WORD_FRAMES = 10;
-
-/** How many words that are not in the line lie before the `index`th found word. */
-function extraWordsBefore(index: number, words: MarkedWord[], gaps: Gap[]): number {
-  const speech = framesOfSound(gaps[index]!, "speech");
-  const isBetweenGoodWords = [words[index - 1], words[index]].every((it) => it?.mark === "clear");
-  const isShortWord = isBetweenGoodWords && speech >= SHORT_WORD_FRAMES;
-  return Math.max(Math.floor(speech / WORD_FRAMES), Number(isShortWord));
-}
+const extraWordsIn = (gap: Gap) => Math.floor(framesOfSound(gap, "speech") / WORD_FRAMES);
 
 /** Written words that were run into one spoken word share its time equally. */
 function spanOf(parts: MarkedWord[], position: number, startMs: number): Span {
@@ -42,8 +34,8 @@ function heardAt(position: number, words: MarkedWord[], startMs: number) {
 
 function transcriptOf(written: string[], heard: HeardWord[], words: MarkedWord[], gaps: Gap[]) {
   const fillersBefore = (position: number) => {
-    const here = [...gaps.keys()].filter((i) => (words[i - 1]?.wording.to ?? 0) === position);
-    return Array<string>(sum(here.map((i) => extraWordsBefore(i, words, gaps)))).fill(FILLER);
+    const here = gaps.filter((_, i) => (words[i - 1]?.wording.to ?? 0) === position);
+    return Array<string>(sum(here.map(extraWordsIn))).fill(FILLER);
   };
   const said = heard.flatMap(({ mark, span }, i) => [
     ...(span ? [mark === "missed" ? FILLER : written[i]!] : []),

@@ -19,10 +19,21 @@ import { sayAloud } from "./syntheticSpeech";
 
 /** A word that was asked for, and what the take holds in its place. */
 type Asked = { text: string; accuracy: number; truth: "said" | "one sound off" | "absent" };
-export type Example = { kind: string; samples: Samples; asked: Asked[]; wordings: Wording[] };
+type Example = { samples: Samples; asked: Asked[]; wordings: Wording[] };
 type Material = { chance: Chance; lookUp: Recogniser["lookUp"]; lines: string[][] };
 
+const ONE_WORD_LINES =
+  "oh no hi yes two six four who me she he you so well ah hmm wow one eight a".split(" ");
 const SMALL_WORDS = ["not", "a", "the", "is", "to", "it", "do", "are", "my", "in"];
+
+const absent = (text: string): Asked => ({ text, accuracy: 0, truth: "absent" });
+const asSaid = (words: Utterance["words"]) =>
+  words.map((word): Asked => ({ ...word, truth: "said" }));
+
+function noSpeech(chance: Chance): Samples {
+  const sound = chance.pick([noise, hum, cough])(chance.between(300, 1500), chance);
+  return withNoise(inTurn(silence(150), sound, silence(150)), chance.between(25, 90), chance);
+}
 
 /** The corpus is read slowly in quiet rooms. Learners are also quick, far off or too close. */
 function elsewhere(samples: Samples, chance: Chance): Samples {
@@ -44,7 +55,7 @@ function meantInstead(said: Phones, text: string, chance: Chance): Phones | unde
   return chance.pick([...swapped, ...longer].filter(leadsToSaid));
 }
 
-function example(kind: string, samples: Samples, asked: Asked[], material: Material): Example {
+function example(samples: Samples, asked: Asked[], material: Material): Example {
   const wordings = wordingsOf(asked.map(({ text }) => text).join(" "), material.lookUp);
   const isChanged = ({ from, to }: Wording) =>
     asked.slice(from, to).some(({ truth }) => truth === "one sound off");
@@ -55,18 +66,17 @@ function example(kind: string, samples: Samples, asked: Asked[], material: Mater
     return [{ from, to: from + 1, words: [{ text, variants, opposites: [] }] }];
   });
   return {
-    kind,
     samples,
     asked,
     wordings: [...wordings.filter((it) => !isChanged(it)), ...changed],
   };
 }
 
-/** One to three words cut from a take, as a learner would say a chunk. */
-function chunkOf({ samples, asked, wordings }: Example, chance: Chance) {
+/** Up to `most` words cut from a take, as a learner would say a chunk. */
+function chunkOf({ samples, asked, wordings }: Example, chance: Chance, most = 3) {
   const found = findWords(framesOf(samples), wordings);
   const first = chance.below(found.length);
-  const words = found.slice(first, first + 1 + chance.below(3));
+  const words = found.slice(first, first + 1 + chance.below(most));
   if (words.length === 0) return { samples, asked };
   const [from, to] = [Math.max(0, words[0]!.from - 3), words.at(-1)!.to + 4];
   const pause = silence(chance.pick([0, 200]));
@@ -81,8 +91,7 @@ function chunkOf({ samples, asked, wordings }: Example, chance: Chance) {
 function examplesFrom(recording: Samples, words: Utterance["words"], material: Material) {
   const { chance, lines, lookUp } = material;
   const samples = elsewhere(recording, chance);
-  const said = words.map((word): Asked => ({ ...word, truth: "said" }));
-  const absent = (text: string): Asked => ({ text, accuracy: 0, truth: "absent" });
+  const said = asSaid(words);
   const otherWords = (most: number) =>
     chance
       .pick(lines)
@@ -96,51 +105,57 @@ function examplesFrom(recording: Samples, words: Utterance["words"], material: M
   const newWord = (from: string[]) =>
     absent(chance.pick(from.filter((text) => words.every((word) => word.text !== text))));
 
-  const whole = example("true", recording, said, material);
+  const whole = example(recording, said, material);
   const chunks = [chunkOf({ ...whole, samples }, chance), chunkOf(whole, chance)];
   const at = chance.below(said.length);
-  const noSpeech = chance.pick([noise, hum, cough])(chance.between(300, 1500), chance);
   const rare = [
-    () => example("dropped", samples, said.toSpliced(at, 0, newWord(SMALL_WORDS)), material),
+    () => example(samples, said.toSpliced(at, 0, newWord(SMALL_WORDS)), material),
     () =>
       example(
-        "half",
         chunks[0]!.samples,
         [...chunks[0]!.asked, ...chance.pick(lines).map(absent)],
         material,
       ),
-    () =>
-      example(
-        "noise",
-        withNoise(inTurn(silence(150), noSpeech, silence(150)), 35, chance),
-        otherWords(2),
-        material,
-      ),
+    () => example(noSpeech(chance), otherWords(2), material),
   ];
   return [
     whole,
-    example("off", samples, someOff(said), material),
-    example("swap", samples, someOff(said.with(at, newWord(lines.flat()))), material),
-    example("other", samples, otherWords(7), material),
+    example(samples, someOff(said), material),
+    example(samples, someOff(said.with(at, newWord(lines.flat()))), material),
+    example(samples, otherWords(7), material),
     chance.pick(rare)(),
     ...chunks.flatMap((chunk) => [
-      example("chunk", chunk.samples, someOff(chunk.asked), material),
-      example("other-chunk", chunk.samples, otherWords(3), material),
+      example(chunk.samples, someOff(chunk.asked), material),
+      example(chunk.samples, otherWords(3), material),
     ]),
   ];
 }
 
-/** Every second utterance of the judge's speakers, and every fourth in a synthetic voice. */
+/** A short take gives the least to go on: one wrong word is much of it, and a hum is nearly «oh». */
+function shortExamplesFrom(recording: Samples, words: Utterance["words"], material: Material) {
+  const { chance, lines } = material;
+  const whole = example(elsewhere(recording, chance), asSaid(words), material);
+  const withSwap = () => {
+    const { samples, asked } = chunkOf(whole, chance, 6);
+    const other = absent(chance.pick(lines).at(-1)!);
+    return example(samples, asked.with(chance.below(asked.length), other), material);
+  };
+  const [word, sound] = [chunkOf(whole, chance, 1), noSpeech(chance)];
+  const asWord = () => example(sound, [absent(chance.pick(ONE_WORD_LINES))], material);
+  return [withSwap(), withSwap(), example(word.samples, word.asked, material), asWord(), asWord()];
+}
+
+/** Each utterance of the judge's speakers, and every other one in a synthetic voice as well. */
 export async function* judgeExamples(corpus: string, lookUp: Material["lookUp"]) {
   const utterances = readCorpus(corpus, "judge");
   const lines = utterances.map(({ words }) => words.map(({ text }) => text));
   const material = { chance: seededChance(2), lookUp, lines };
-  for (let i = 0; i < utterances.length; i += 2) {
-    const { file, words } = utterances[i]!;
-    yield* examplesFrom(trimSilence(decodeWav(readFileSync(file))), words, material);
-    if (i % 4 !== 0) continue;
+  for (const [i, { file, words }] of utterances.entries()) {
+    const makeExamples = i % 2 === 0 ? examplesFrom : shortExamplesFrom;
+    yield* makeExamples(trimSilence(decodeWav(readFileSync(file))), words, material);
+    if (i % 4 >= 2) continue;
     const synthetic = await sayAloud(lines[i]!.join(" "), material.chance);
     const flawless = words.map(({ text }) => ({ text, accuracy: 10 }));
-    yield* examplesFrom(trimSilence(synthetic), flawless, material);
+    yield* makeExamples(trimSilence(synthetic), flawless, material);
   }
 }

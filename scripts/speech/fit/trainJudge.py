@@ -10,8 +10,15 @@ from torch import nn
 HIDDEN, STEPS, BATCH = 24, 4000, 256
 FURTHEST = 4
 
+# The network learnt from this corpus and is surer on it than elsewhere. Blurring its figures makes
+# the judge listen to the recogniser too.
+NETWORK_FIGURES = [
+    ["misfit", "phoneMisfit", "worstPhoneMisfit", "totalMisfit", "networkLead"],
+    ["takeMisfit", "takePhoneMisfit", "neighbourMisfit"],
+]
 
-def train(inputs, doubts):
+
+def train(inputs, doubts, names):
     judge = nn.Sequential(nn.Linear(inputs.shape[1], HIDDEN), nn.ReLU(), nn.Linear(HIDDEN, 1))
     optimiser = torch.optim.Adam(judge.parameters(), weight_decay=0.001)
     for step in range(STEPS):
@@ -19,6 +26,8 @@ def train(inputs, doubts):
         batch = torch.randint(len(inputs), (BATCH,))
         # Jitter keeps the judge from leaning on fine differences that only these speakers show.
         jittered = inputs[batch] + 0.15 * torch.randn(BATCH, inputs.shape[1])
+        for figures in NETWORK_FIGURES:
+            jittered[:, [names.index(name) for name in figures]] += 0.3 * torch.randn(BATCH, 1)
         loss = nn.functional.binary_cross_entropy_with_logits(judge(jittered)[:, 0], doubts[batch])
         optimiser.zero_grad()
         loss.backward()
@@ -40,7 +49,7 @@ if __name__ == "__main__":
     figures = torch.tensor([[float(word["figures"][name]) for name in names] for word in words])
     spreads, means = torch.std_mean(figures, dim=0)
     inputs = ((figures - means) / spreads).clamp(-FURTHEST, FURTHEST)
-    judge = train(inputs, torch.tensor([float(word["doubt"]) for word in words]))
+    judge = train(inputs, torch.tensor([float(word["doubt"]) for word in words]), names)
     scales = [
         {"name": name, "mean": round(mean, 4), "spread": round(spread, 4)}
         for name, mean, spread in zip(names, means.tolist(), spreads.tolist())

@@ -6,6 +6,9 @@ import judge from "./weights.json";
 /** A figure is held within this many standard deviations, as the judge has seen nothing beyond. */
 const FURTHEST = 4;
 
+/** A word whose every sound is plainly there is not blamed for a wrong neighbour. */
+const FLAWLESS = { misfit: 0.3, mostDoubt: 0.25 };
+
 const weighed = (values: number[], { weights, bias }: { weights: number[]; bias: number }) =>
   bias + sum(values.map((value, i) => value * weights[i]!));
 
@@ -16,6 +19,7 @@ export function doubtsOf(evidence: Evidence): number[] {
       Math.max(-FURTHEST, Math.min(FURTHEST, (figures[name]! - mean) / spread)),
     );
     const hidden = judge.hidden.map((unit) => Math.max(0, weighed(inputs, unit)));
-    return 1 / (1 + Math.exp(-weighed(hidden, judge.output)));
+    const most = figures.worstPhoneMisfit! < FLAWLESS.misfit ? FLAWLESS.mostDoubt : 1;
+    return most / (1 + Math.exp(-weighed(hidden, judge.output)));
   });
 }

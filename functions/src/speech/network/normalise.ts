@@ -9,9 +9,10 @@ const FLOOR = 1e-5;
 const HALF_TRUSTED_FRAMES = 50;
 const SPREAD = 3;
 
-export function frameEnergies(power: Float32Array): number[] {
+/** The mean power of each frame's lowest bands. */
+export function frameEnergies(power: Float32Array, bandCount = BAND_COUNT): number[] {
   return Array.from({ length: power.length / BAND_COUNT }, (_, frame) =>
-    mean(power.subarray(frame * BAND_COUNT, (frame + 1) * BAND_COUNT)),
+    mean(power.subarray(frame * BAND_COUNT, frame * BAND_COUNT + bandCount)),
   );
 }
 
