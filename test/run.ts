@@ -3,11 +3,18 @@ import { runCommand, SetupError } from "../dev/stack/lifetime";
 import { testStack } from "./emulator/stack";
 import { keepStack } from "./runner/stack";
 import { runAppTests, runBrowserTests, runNodeTests, type Tally } from "./runner/suites";
+import { buildWebApp } from "./runner/webBuild";
+
+/** The node tests use one core, so the other runs Jest and builds the app for the browser. */
+async function runEverything(): Promise<Tally[]> {
+  const early = await Promise.all([runNodeTests([]), runAppTests().finally(buildWebApp)]);
+  return [...early, await runBrowserTests("browser", [])];
+}
 
 async function runSuites([suite, ...args]: string[]): Promise<Tally[]> {
   switch (suite) {
     case undefined:
-      return [await runAppTests(), await runNodeTests([]), await runBrowserTests("browser", [])];
+      return runEverything();
     case "node":
       return [await runNodeTests(args)];
     case "browser":
