@@ -38,7 +38,10 @@ test("rewording a note needs no new media, and a new tune does", async () => {
 
 test("every unit passes the publishing rule", () => {
   const units = course.drafts.map(unitOf).map(summaryOf);
-  assert.deepEqual(course.drafts.flatMap((draft) => publishProblems(draft, { ...course, units })), []);
+  assert.deepEqual(
+    course.drafts.flatMap((draft) => publishProblems(draft, { ...course, units })),
+    [],
+  );
 });
 
 test("a line's words are those of its text", () => {
@@ -49,7 +52,9 @@ test("a line's words are those of its text", () => {
 test("every word has a gloss, a clip, and phonetics whose symbols the app explains", () => {
   assertEach(words, (word) => word.gloss_es && word.audio_url && word.phonetic);
   assertEach(words, ({ phonetic }) => {
-    const explained = explainPhonetic(phonetic).map(({ symbol }) => symbol).join("");
+    const explained = explainPhonetic(phonetic)
+      .map(({ symbol }) => symbol)
+      .join("");
     return [...phonetic].every((letter) => letter === " " || explained.includes(letter));
   });
 });
@@ -64,8 +69,10 @@ test("course:export prints the whole course as flat tables, with no system progr
   const FIELDS = {
     stories: "id title order",
     characters: "id story_id name role_es photo_url voice_label",
-    units: "id story_id level order title_en title_es setting is_free status dialogue_audio_url recap_es teaser_es",
-    lines: "id unit_id order character_id text_en text_es grammar_note_es pronunciation_note_es coach_audio_url coach_video_url grammar_video_url chunks",
+    units:
+      "id story_id level order title_en title_es setting is_free status dialogue_audio_url recap_es teaser_es",
+    lines:
+      "id unit_id order character_id text_en text_es grammar_note_es pronunciation_note_es coach_audio_url coach_video_url grammar_video_url chunks",
     words: "id line_id position text gloss_es phonetic",
     exercises: "id line_id type prompt choices answer audio_url",
   };

@@ -26,7 +26,10 @@ const [synthetic, otherLine] = built.lines;
 async function takeOf(line) {
   const voice = await decodeClip(mediaPath(CONTENT, line.coach_audio_url));
   const samples = new Int16Array(voice.length + sampleCount(2000));
-  samples.set(voice.map((sample) => sample / 4), sampleCount(1000));
+  samples.set(
+    voice.map((sample) => sample / 4),
+    sampleCount(1000),
+  );
   return encodeWav(samples);
 }
 
@@ -38,7 +41,9 @@ async function buildWith(t, recording) {
   writeFileSync(path.join(content, `${unit.lines[0].id}.character.wav`), recording);
   const schedule = t.mock.fn((make) => make());
   const shelf = new Shelf(content, schedule);
-  const line = await assembleLine(stageLine(unit.lines[0], { ...unit, folder: content }, createStudio(shelf, source)));
+  const line = await assembleLine(
+    stageLine(unit.lines[0], { ...unit, folder: content }, createStudio(shelf, source)),
+  );
   return { line, shelf, content, filesMade: schedule.mock.callCount() };
 }
 
@@ -69,5 +74,8 @@ test("a recording named for no line is a mistake", (t) => {
   const content = contentWith(t, SAMPLE_UNIT);
   writeFileSync(path.join(content, "units/1/student.coach.wav"), "");
   writeFileSync(path.join(content, "units/1/student.m4a"), "");
-  assert.throws(() => readCourse(content), /^[^\n]*unit\.yaml:16: the recording student\.m4a belongs to no line[^\n]*$/);
+  assert.throws(
+    () => readCourse(content),
+    /^[^\n]*unit\.yaml:16: the recording student\.m4a belongs to no line[^\n]*$/,
+  );
 });

@@ -30,12 +30,17 @@ for (const [en, ipa] of Object.entries({
 }
 
 test("a writer's phones and stress win over the dictionary and the weak forms", () => {
-  assert.equal(phonetics({ en: "I read it", words: [{}, { arpabet: ["R", "EH1", "D"] }, {}] }), "aɪ red ɪt");
+  assert.equal(
+    phonetics({ en: "I read it", words: [{}, { arpabet: ["R", "EH1", "D"] }, {}] }),
+    "aɪ red ɪt",
+  );
   assert.equal(phonetics({ en: "I can go", stress: ["can"] }), "aɪ kæn ɡoʊ");
 });
 
 const tunes = (line) =>
-  scriptOf(line, world).flatMap(({ pause, tune }) => (pause === "none" ? [] : tune)).join(" ");
+  scriptOf(line, world)
+    .flatMap(({ pause, tune }) => (pause === "none" ? [] : tune))
+    .join(" ");
 
 for (const [en, expected] of Object.entries({
   "Hi. Is this seat free?": "fall rise",
@@ -58,7 +63,10 @@ test("a writer's tune applies to the last sentence", () => {
 function melody(line) {
   const script = scriptOf(line, world);
   const phones = script.flatMap(({ said }) => said).flatMap((word) => word.phones);
-  return melodyOf(script, phones.map((_, i) => ({ start_ms: i * 100, end_ms: i * 100 + 100 })));
+  return melodyOf(
+    script,
+    phones.map((_, i) => ({ start_ms: i * 100, end_ms: i * 100 + 100 })),
+  );
 }
 
 const highest = (points) => points.reduce((top, point) => (point[1] >= top[1] ? point : top));
@@ -71,7 +79,8 @@ test("a question ends on its highest pitch, and a statement on its lowest", () =
 });
 
 test("the peak moves to the word that a writer stresses", () => {
-  const peakPhone = (stress) => Math.floor(highest(melody({ en: "It's my bag.", stress }))[0] / 100);
+  const peakPhone = (stress) =>
+    Math.floor(highest(melody({ en: "It's my bag.", stress }))[0] / 100);
   // IH T S, M AY, B AE G
   assert.deepEqual([peakPhone([]), peakPhone(["my"])], [6, 4]);
 });
