@@ -54,7 +54,10 @@ export async function labelFrames(corpus: string, folder: string): Promise<void>
     const bands = melBands(samples);
     const frameCount = Math.min(states.length, bands.length / BAND_COUNT);
     if (frameCount === 0) return;
-    appendFileSync(join(folder, "bands.f32"), bands.subarray(0, frameCount * BAND_COUNT));
+    appendFileSync(
+      join(folder, "bands.f32"),
+      new Uint8Array(bands.slice(0, frameCount * BAND_COUNT).buffer),
+    );
     appendFileSync(join(folder, "states.u8"), Uint8Array.from(states.slice(0, frameCount)));
     appendFileSync(join(folder, "clips.tsv"), `${kind}\t${frameCount}\n`);
   };
