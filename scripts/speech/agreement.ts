@@ -15,11 +15,11 @@ const covariance = (xs: number[], ys: number[]) =>
 const correlation = (xs: number[], ys: number[]) =>
   covariance(xs, ys) / Math.sqrt(covariance(xs, xs) * covariance(ys, ys));
 
-// Compares scores with the experts' ratings of speakers whom neither model has learnt from.
+// Compares scores with the experts' ratings, on every third take of speakers no model has heard.
 void runCommand(async () => {
   const corpus = process.argv[2];
   if (!corpus) throw new Error("Usage: tsx scripts/speech/agreement.ts SPEECHOCEAN762_FOLDER");
-  const utterances = readCorpus(corpus, "measuring");
+  const utterances = readCorpus(corpus, "measuring").filter((_, i) => i % 3 === 1);
   const ratings = utterances.map(({ accuracy }) => accuracy);
   const scores: number[] = [];
   for (const { file, words } of utterances) {

@@ -9,7 +9,8 @@ import { sum } from "./sums";
 type Marking = Pick<HeardWord, "mark" | "slip"> & { need: number };
 export type MarkedWord = WordEvidence & Marking;
 
-const DOUBTFUL = 0.4;
+const DOUBTFUL = 0.5;
+const MILDLY_DOUBTFUL = 0.15;
 /** In a take this short one missed word is a fail, so a doubtful word is only marked for polish. */
 const SHORT_TAKE = { words: 3, missedDoubt: 0.7 };
 
@@ -20,8 +21,8 @@ const SHORT_TAKE = { words: 3, missedDoubt: 0.7 };
 const CONVINCING_LEAD: Record<Rival["change"], number> = {
   vowel: 44,
   consonant: 26,
-  length: 25,
-  release: 40,
+  start: 25,
+  ending: 35,
   meaning: 10,
 };
 /** A slip is named, and a meaning turned, only if the network hears it by itself as well. */
@@ -54,11 +55,14 @@ function markingOf(word: WordEvidence, doubt: number, isMissed: boolean): Markin
 
 /** Several mild doubts add up to a word that was not understood, and the worst of them is it. */
 function missedAmong(doubts: number[], writtenCount: number): boolean[] {
-  if (writtenCount <= SHORT_TAKE.words)
+  if (writtenCount <= SHORT_TAKE.words) {
     return doubts.map((doubt) => doubt > SHORT_TAKE.missedDoubt);
-  const missedCount = Math.floor(0.4 + sum(doubts.map((doubt) => doubt ** 0.75)));
+  }
+  const missedCount = Math.floor(0.3 + sum(doubts.map((doubt) => doubt ** 0.75)));
   const rankOf = (doubt: number) => doubts.filter((other) => other > doubt).length;
-  return doubts.map((doubt) => doubt > DOUBTFUL || rankOf(doubt) < missedCount);
+  return doubts.map(
+    (doubt) => doubt > DOUBTFUL || (doubt > MILDLY_DOUBTFUL && rankOf(doubt) < missedCount),
+  );
 }
 
 export function markWords(evidence: Evidence, writtenCount: number): MarkedWord[] {

@@ -15,6 +15,7 @@ const REACH_BEFORE = 12;
 const REACH_AFTER = 40;
 const MOST_RIVALS = 4;
 const HOPELESS_LEAD = -20;
+const PROMISING_LEAD = 2;
 
 type Surroundings = Stretch & { before?: string; after?: string };
 
@@ -58,7 +59,10 @@ export function rivalsOf(frames: Frames, found: FoundWord[], index: number): Riv
     rivals
       .filter((rival) => !word.variants.some((variant) => variant.join() === rival.phones.join()))
       .map((rival) => ({ ...rival, networkLead: ownMisfit - misfitOf(rival.phones) }))
-      .filter((rival) => rival.networkLead > (disturbsNext(rival.phones) ? 2 : HOPELESS_LEAD))
+      .filter(
+        (rival) =>
+          rival.networkLead > (disturbsNext(rival.phones) ? PROMISING_LEAD : HOPELESS_LEAD),
+      )
       .sort((a, b) => b.networkLead - a.networkLead)
       .slice(0, MOST_RIVALS);
 

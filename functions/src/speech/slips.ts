@@ -7,7 +7,7 @@ import { isVowel, type Phones } from "./phones";
 export type NearMiss = {
   phones: Phones;
   slip: Slip | null;
-  change: "vowel" | "consonant" | "length" | "release";
+  change: "vowel" | "consonant" | "start" | "ending";
 };
 
 /** For each sound that is wanted: its slip, what is then said, and other sounds that lie near it. */
@@ -68,7 +68,6 @@ function swaps(setting: Setting): NearMiss[] {
 function lossesAndGains(setting: Setting): NearMiss[] {
   const { phones, before } = setting;
   const last = phones.length - 1;
-  const endsInStop = /^[PTKBDG]$/.test(phones[last]!);
   const cases: [Slip, applies: boolean, Phones][] = [
     ["h", phones[0] === "HH" && !isNativeHabit(setting, 0, ""), phones.slice(1)],
     ["e_before_s", phones[0] === "S" && ![phones[1], before].some(isVowel), ["EH", ...phones]],
@@ -83,7 +82,7 @@ function lossesAndGains(setting: Setting): NearMiss[] {
     .map(([slip, , said]) => ({
       phones: said,
       slip,
-      change: slip === "dropped_ending" && endsInStop ? "release" : "length",
+      change: slip === "dropped_ending" ? "ending" : "start",
     }));
 }
 
