@@ -27,6 +27,7 @@ export function usePlayer() {
       return player.play({
         id: soundId(sound),
         owner,
+        key: "key" in sound ? sound.key : undefined,
         span: sound.span,
         rate: options.rate ?? 1,
         load: async () => ("key" in sound ? media.source(sound.key) : files.uri(sound.path)),

@@ -26,7 +26,10 @@ const NEW_PHONE = {
 
 export const phone = { ...NEW_PHONE, heard: [] };
 
-export const resetPhone = () => Object.assign(phone, NEW_PHONE, { heard: [] });
+export function resetPhone() {
+  Object.assign(phone, NEW_PHONE, { heard: [] });
+  speaker.isLoaded = false;
+}
 
 export const speaker = {
   ...emitter(),

@@ -46,6 +46,17 @@ test("a span starts and ends on its edges, at the rate asked for", async () => {
   expect(Math.abs(speaker.currentTime - 0.6)).toBeLessThan(0.02);
 });
 
+test("another part of the clip just heard, or all of it, plays without loading again", async () => {
+  const { outcomes, playFor } = setUp();
+  await playFor(1100);
+  mockServices.media.source.mockClear();
+  await playFor(250, { ...seat, span: { start_ms: 400, end_ms: 600 } });
+  await playFor(200);
+  expect(speaker.currentTime).toBeCloseTo(0.2);
+  expect(outcomes).toEqual(["finished", "finished"]);
+  expect(mockServices.media.source).not.toHaveBeenCalled();
+});
+
 test("the rate changes while a sound plays, and its words are followed", async () => {
   const { result, playFor } = setUp();
   const spans = [100, 500].map((start_ms) => ({ start_ms, end_ms: start_ms + 300 }));

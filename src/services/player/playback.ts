@@ -1,6 +1,6 @@
 import type { AudioPlayer, AudioSource } from "expo-audio";
 
-import type { Span } from "@/data/basics";
+import type { MediaKey, Span } from "@/data/basics";
 
 import type { PlayOutcome } from "./sound";
 
@@ -11,9 +11,18 @@ export const PATIENCE_MS = 7000;
 /** A player that has run out can rest this far short of its stated duration. */
 const END_SLACK_MS = 80;
 
-export type Clip = { load: () => Promise<AudioSource>; span?: Span; rate: number };
+export type Clip = {
+  /** Set for the course's media, whose content never changes under its key. */
+  key?: MediaKey;
+  load: () => Promise<AudioSource>;
+  span?: Span;
+  rate: number;
+};
 export type Playback = { stop(): void; setRate(rate: number): void };
 type Listeners = { onPosition(ms: number): void; onEnd(outcome: PlayOutcome): void };
+
+/** A line's words and chunks lie in one file, which need not be loaded again for each. */
+const loadedKeys = new WeakMap<AudioPlayer, MediaKey | undefined>();
 
 /** Sees one clip through, from loading to its end. `onEnd` is called exactly once. */
 export function startPlayback(device: AudioPlayer, clip: Clip, listeners: Listeners): Playback {
@@ -21,6 +30,7 @@ export function startPlayback(device: AudioPlayer, clip: Clip, listeners: Listen
   let { rate } = clip;
   let position = clip.span?.start_ms ?? 0;
   let movedAt = Date.now();
+  const isRepeat = !!clip.key && clip.key === loadedKeys.get(device) && device.isLoaded;
 
   const ticker = setInterval(tick, TICK_MS);
   const updates = device.addListener("playbackStatusUpdate", (status) => {
@@ -36,19 +46,22 @@ export function startPlayback(device: AudioPlayer, clip: Clip, listeners: Listen
     clearInterval(ticker);
     updates.remove();
     device.pause();
+    if (outcome === "failed") loadedKeys.delete(device);
     listeners.onEnd(outcome);
   }
 
   async function load() {
+    if (isRepeat) return begin();
     const source = await clip.load();
     if (phase !== "fetching") return;
     device.replace(source);
+    loadedKeys.set(device, clip.key);
     phase = "loading";
   }
 
   async function begin() {
     phase = "seeking";
-    if (position > 0) await device.seekTo(position / 1000, 0, 0);
+    if (position > 0 || isRepeat) await device.seekTo(position / 1000, 0, 0);
     if (phase !== "seeking") return;
     phase = "starting";
     device.setPlaybackRate(rate, "high");
