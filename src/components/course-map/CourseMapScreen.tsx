@@ -31,7 +31,7 @@ export function CourseMapScreen() {
         renderItem={renderChapter}
         initialNumToRender={1}
         maxToRenderPerBatch={1}
-        windowSize={7}
+        windowSize={5}
         ListHeaderComponent={chapters.length > 0 ? MapHeader : null}
         ListEmptyComponent={<EmptyMap />}
         contentContainerStyle={styles.list}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -14,11 +15,17 @@ type Props = {
   isMine: boolean;
   takePath: string | undefined;
   isBusy: boolean;
-  onRetake: () => void;
+  onRetake: (line: Line) => void;
 };
 
 /** A line of the scene so far. The learner's own stand on the right, to hear or retake. */
-export function SaidLine({ line, isMine, takePath, isBusy, onRetake }: Props) {
+export const SaidLine = memo(function SaidLine({
+  line,
+  isMine,
+  takePath,
+  isBusy,
+  onRetake,
+}: Props) {
   const { t } = useTranslation();
   const speaker = useCharacter(line.character_id);
   const isCramped = useIsCramped();
@@ -46,14 +53,14 @@ export function SaidLine({ line, isMine, takePath, isBusy, onRetake }: Props) {
               icon="rotate-left"
               label={t("perform.retake", { number })}
               disabled={isBusy}
-              onPress={onRetake}
+              onPress={() => onRetake(line)}
             />
           </View>
         )}
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: space.sm },

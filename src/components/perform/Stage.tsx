@@ -58,8 +58,8 @@ export function Stage(props: Props) {
                   line={line}
                   isMine={line.character_id === props.partId}
                   takePath={turns[line.id]}
-                  isBusy={recital.isBusy}
-                  onRetake={() => recital.retake(at)}
+                  isBusy={line.id in turns && recital.isBusy}
+                  onRetake={recital.retake}
                 />
               )}
             </View>

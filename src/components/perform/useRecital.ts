@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 
 import { CAPTION_PAUSE_MS, tidyTake } from "@/audio/conversation";
 import type { Samples } from "@/audio/samples";
+import type { Line } from "@/data/line";
 import type { Unit } from "@/data/unit";
 import { usePlayer } from "@/hooks/usePlayer";
 import { useRecorder } from "@/hooks/useRecorder";
@@ -53,6 +54,14 @@ export function useRecital({ unit, partId, onSaved }: Props) {
     setInterrupted(false);
   }
 
+  const retake = useCallback(
+    (said: Line) => {
+      stop();
+      setRetaking(unit.lines.indexOf(said));
+    },
+    [stop, unit],
+  );
+
   const keeping = useTask(async (take: Samples) => {
     if (!line || !isMyTurn) return;
     const turn = { unitId: unit.id, characterId: partId, lineId: line.id };
@@ -83,10 +92,7 @@ export function useRecital({ unit, partId, onSaved }: Props) {
     recorder,
     resume,
     save: saving.run,
-    retake(at: number) {
-      stop();
-      setRetaking(at);
-    },
+    retake,
   };
 }
 
