@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { radius, size, space, useColors } from "@/theme";
+import { radius, size, space, useColors, useIsShort } from "@/theme";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -15,6 +15,7 @@ type Props<Value> = {
 /** One choice among a few short ones, as a labelled row of pills. */
 export function ChoiceGroup<Value>({ label, options, value, onChange }: Props<Value>) {
   const colors = useColors();
+  const paddingHorizontal = useIsShort() ? space.md : space.lg;
   return (
     <View style={styles.group}>
       <Text variant="small" color="muted">
@@ -29,7 +30,10 @@ export function ChoiceGroup<Value>({ label, options, value, onChange }: Props<Va
               role="radio"
               aria-checked={isChosen}
               onPress={() => onChange(option.value)}
-              style={[styles.option, { backgroundColor: isChosen ? colors.main : colors.tint }]}
+              style={[
+                styles.option,
+                { paddingHorizontal, backgroundColor: isChosen ? colors.main : colors.tint },
+              ]}
             >
               <Text variant="label" color={isChosen ? "onMain" : "accent"} centered>
                 {option.label}
@@ -51,7 +55,6 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     minHeight: size.target,
     justifyContent: "center",
-    paddingHorizontal: space.md,
     borderRadius: radius.sheet,
   },
 });

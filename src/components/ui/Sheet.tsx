@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { radius, size, space, Theme, useColors } from "@/theme";
@@ -23,7 +23,8 @@ export function Sheet(props: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // While it fades in, a browser's modal ignores Escape and lets Tab leave it.
+      animationType={Platform.OS === "web" ? "none" : "fade"}
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
