@@ -1,6 +1,6 @@
 import { drillSteps } from "@/rules/drill";
 
-import { course, expect, say, test, voiceOf } from "../support";
+import { course, expect, say, test } from "../support";
 import {
   answer,
   button,
