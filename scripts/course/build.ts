@@ -1,4 +1,5 @@
 import { writeFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 
 import PQueue from "p-queue";
 
@@ -14,7 +15,7 @@ const CHECKPOINT = 100;
 
 void runCommand(async () => {
   const source = readCourse(CONTENT);
-  const queue = new PQueue({ concurrency: 2 });
+  const queue = new PQueue({ concurrency: availableParallelism() });
   const shelf = new Shelf(CONTENT, (make) => queue.add(make));
   let made = 0;
   queue.on("completed", () => {

@@ -56,6 +56,15 @@ test("every clip is within 1.5 dB of the course's loudness", () => {
   assertEach(clips, ({ dB }) => Math.abs(dB + 20) < 1.5);
 });
 
+test("no single syllable blares over the rest of a line or chunk", () => {
+  const clips = lines.flatMap((line) => [
+    { id: line.coach_audio_url, ...line.coach_timing },
+    { id: line.character_audio_url, ...line.character_timing },
+    ...line.chunk_clips.map((chunk) => ({ id: chunk.audio_url, ...chunk.timing })),
+  ]);
+  assertEach(clips, ({ peaks }) => peaks.filter((peak) => peak >= 25).length >= peaks.length / 4);
+});
+
 test("a clip lasts as long as its timing says, and its words follow each other within it", () => {
   const heard = lines
     .flatMap((line) => line.exercises)

@@ -129,7 +129,7 @@ lines:
     pronunciation: >-
       Pasa la «s» de **drinks** a la palabra siguiente y no la perderás: «drink-sit». Tras una «k»,
       esa «s» silba, sin zumbido.
-    chunks: [drinks it, He never drinks it]
+    chunks: [never drinks it, He never drinks it]
     words:
       - I: yo
       - don't: no (delante de un verbo)
