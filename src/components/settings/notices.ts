@@ -36,6 +36,12 @@ export const works = [
     url: "https://github.com/festvox/flite",
   },
   {
+    use: "voices",
+    name: "Festival",
+    credit: "University of Edinburgh, Carnegie Mellon University · Festival License",
+    url: "http://www.festvox.org/packed/festival/",
+  },
+  {
     use: "recogniser",
     name: "SoundSwallower",
     credit: "David Huggins-Daines · MIT",
@@ -46,6 +52,12 @@ export const works = [
     name: "CMU Sphinx US English",
     credit: "Alpha Cephei Inc. · BSD-2-Clause",
     url: "https://sourceforge.net/projects/cmusphinx/",
+  },
+  {
+    use: "corpus",
+    name: "speechocean762",
+    credit: "Junbo Zhang et al. · CC BY 4.0",
+    url: "https://github.com/jimbozhang/speechocean762",
   },
   {
     use: "phonetics",

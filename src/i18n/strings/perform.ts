@@ -35,7 +35,7 @@ export const perform = {
   backToEpisode: ["Volver al episodio", "Back to the episode"],
   saved: {
     first: ["¡Tu primera conversación en inglés!", "Your first conversation in English!"],
-    title: ["¡Actuaste el episodio {{number}}!", "You performed episode {{number}}!"],
+    title: ["¡Actuaste el episodio\u00a0{{number}}!", "You performed episode\u00a0{{number}}!"],
     play: ["Escuchar tu actuación", "Listen to your performance"],
     share: ["Compartir", "Share"],
     learned: ["Ahora sabes de {{name}}", "Now you know about {{name}}"],

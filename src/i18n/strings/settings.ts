@@ -51,6 +51,10 @@ export const settings = {
       voices: ["Voces sintéticas, modificadas con Praat", "Synthetic voices, altered with Praat"],
       recogniser: ["Reconocimiento de voz, en el servidor", "Speech recognition, on the server"],
       model: ["Modelo acústico, en el servidor", "Acoustic model, on the server"],
+      corpus: [
+        "Grabaciones con las que ajustamos la puntuación",
+        "Recordings on which scoring was fitted",
+      ],
       phonetics: ["Pronunciación de las palabras", "How words are pronounced"],
     },
   },
