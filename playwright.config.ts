@@ -14,7 +14,8 @@ export default defineConfig({
   outputDir: "artifacts/browser",
   reporter: [["list"], ["json", { outputFile: "artifacts/reports/browser.json" }]],
   fullyParallel: true,
-  workers: 2,
+  // More than two cores' worth, as the tests mostly wait for audio to play.
+  workers: 3,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,

@@ -5,10 +5,10 @@ import { keepStack } from "./runner/stack";
 import { runAppTests, runBrowserTests, runNodeTests, type Tally } from "./runner/suites";
 import { buildWebApp } from "./runner/webBuild";
 
-/** The node tests use one core, so the other runs Jest and builds the app for the browser. */
+/** The browser hears audio in real time, so it gets the machine to itself. */
 async function runEverything(): Promise<Tally[]> {
   const early = await Promise.all([runNodeTests([]), runAppTests().finally(buildWebApp)]);
-  return [...early, await runBrowserTests("browser", [])];
+  return [...early.flat(), await runBrowserTests("browser", [])];
 }
 
 async function runSuites([suite, ...args]: string[]): Promise<Tally[]> {
@@ -16,7 +16,7 @@ async function runSuites([suite, ...args]: string[]): Promise<Tally[]> {
     case undefined:
       return runEverything();
     case "node":
-      return [await runNodeTests(args)];
+      return runNodeTests(args);
     case "browser":
     case "screenshots":
       return [await runBrowserTests(suite, args)];

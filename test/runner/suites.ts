@@ -40,11 +40,8 @@ async function allNodeTests() {
   return files.filter((file) => file.endsWith(".test.ts")).map((file) => path.join("test", file));
 }
 
-export async function runNodeTests(args: string[]): Promise<Tally> {
-  const reportFile = await newReportFile("node.tap");
-  const flags = args.filter((arg) => arg.startsWith("-"));
-  const files = args.filter((arg) => !arg.startsWith("-"));
-  await prepareStack();
+async function runNodeFiles(name: string, flags: string[], files: string[]): Promise<Tally> {
+  const reportFile = await newReportFile(`${name}.tap`);
   const exitCode = await runProgram(process.execPath, [
     ...["--import=tsx", "--test"],
     // One file at a time, since they share the published course.
@@ -52,12 +49,26 @@ export async function runNodeTests(args: string[]): Promise<Tally> {
     ...["--test-reporter=spec", "--test-reporter-destination=stdout"],
     ...["--test-reporter=tap", `--test-reporter-destination=${reportFile}`],
     ...flags,
-    ...(files.length > 0 ? files : await allNodeTests()),
+    ...files,
   ]);
   return tally(exitCode, reportFile, (report) => {
-    const total = (name: string) => Number(report.match(`\n# ${name} (\\d+)`)![1]);
+    const total = (count: string) => Number(report.match(`\n# ${count} (\\d+)`)![1]);
     return { passed: total("pass"), failed: total("fail") + total("cancelled") };
   });
+}
+
+const isAudioTest = (file: string) => /test.(speech|content)./.test(file);
+
+/** The audio tests take long and need no emulator, so they run beside the rest. */
+export async function runNodeTests(args: string[]): Promise<Tally[]> {
+  const flags = args.filter((arg) => arg.startsWith("-"));
+  const named = args.filter((arg) => !arg.startsWith("-"));
+  const files = named.length > 0 ? named : await allNodeTests();
+  const [audio, rest] = [files.filter(isAudioTest), files.filter((file) => !isAudioTest(file))];
+  const runs = [];
+  if (audio.length > 0) runs.push(runNodeFiles("audio", flags, audio));
+  if (rest.length > 0) runs.push(prepareStack().then(() => runNodeFiles("node", flags, rest)));
+  return Promise.all(runs);
 }
 
 export async function runBrowserTests(project: string, args: string[]): Promise<Tally> {
