@@ -21,7 +21,7 @@ import {
 import { admin, storedMedia } from "../support/emulators";
 import { button, leaveLine, masterLine, passDrill, passExercises } from "../support/lesson";
 import { choosePart, savePerformance, takeTurns } from "../support/perform";
-import { heading, text } from "../support/screens";
+import { heading, scrollMapTo, text } from "../support/screens";
 
 const isPublished = async ({ id }) => (await admin.db.doc(`units/${id}`).get()).exists;
 const recordsOf = async ({ uid }, kind) =>
@@ -110,7 +110,8 @@ test("an editor builds a unit from nothing, and a learner masters and performs i
 
   const draft = await draftOf(editor);
   const learner = await secondDevice(await learnerAt(draft));
-  await button(learner, /^\d+\. A new classmate/).click();
+  const row = await scrollMapTo(button(learner, /^\d+\. A new classmate/));
+  await row.click();
   await button(learner, "Aprender líneas").click();
   const video = learner.locator("video");
   await video.evaluate((element: HTMLVideoElement) => element.play());

@@ -3,7 +3,7 @@ import { testStack } from "../emulator/stack";
 import { course, expect, newAccount, test } from "../support";
 import { newLogin } from "../support/emulators";
 import { button } from "../support/lesson";
-import { episode, signUp, submitLogin, text } from "../support/screens";
+import { episode, scrollMapTo, signUp, submitLogin, text } from "../support/screens";
 
 test("acceptance 1: a new account finds unit 1 open at 0% and the rest locked", async ({
   page,
@@ -12,8 +12,7 @@ test("acceptance 1: a new account finds unit 1 open at 0% and the rest locked", 
   await expect(text(page, "Nivel A1")).toBeVisible();
   await expect(episode(page, 1)).toHaveAccessibleName(/Is this seat free\?.*Gratis, Ana, Ben, 0%$/);
   for (let number = 2; number <= course.units.length; number++) {
-    await episode(page, number).scrollIntoViewIfNeeded();
-    await expect(episode(page, number)).toHaveAccessibleName(/Bloqueado$/);
+    await expect(await scrollMapTo(episode(page, number))).toHaveAccessibleName(/Bloqueado$/);
   }
 
   await page.reload();

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 import type { Login } from "../../dev/seed/account";
 import { button } from "./lesson";
@@ -11,6 +11,18 @@ export const heading = (page: Page, name: string | RegExp) => page.getByRole("he
 
 /** A unit's row on the map. */
 export const episode = (page: Page, number: number) => button(page, new RegExp(`^${number}\\. `));
+
+/** The map draws only the stories near the screen, so a far row exists only once scrolled to. */
+export async function scrollMapTo(row: Locator) {
+  await expect(async () => {
+    if (await row.isVisible()) return;
+    await button(row.page(), /^\d+\. /)
+      .last()
+      .scrollIntoViewIfNeeded();
+    await expect(row).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+  return row;
+}
 
 export async function submitLogin(page: Page, { email, password }: Login) {
   await page.getByRole("textbox", { name: "Correo" }).fill(email);
