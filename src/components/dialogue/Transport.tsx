@@ -18,7 +18,7 @@ export function Transport({ cues, controls }: { cues: Cue[]; controls: TrackCont
     <View style={!isShort && styles.roomy}>
       <StepBar step={index + 1} done={index + 1} total={cues.length} countHidden />
       <View style={styles.times}>
-        <Text>{formatDuration(heardMs ?? cues[index]?.start_ms ?? 0)}</Text>
+        <Text>{formatDuration(heardMs ?? controls.restingMs)}</Text>
         <Text>{formatDuration(cues.at(-1)?.end_ms ?? 0)}</Text>
       </View>
       <View style={styles.buttons}>

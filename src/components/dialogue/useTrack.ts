@@ -52,6 +52,8 @@ export function useTrack({ sound: file, cues }: Track, onFinished: () => void) {
     sound,
     index,
     speed,
+    /** Where the clock stands while nothing plays. */
+    restingMs: cues[index]?.[hasEnded ? "end_ms" : "start_ms"] ?? 0,
     isPlaying: isPlaying(sound),
     pause: stop,
     resume: () => playFrom(hasEnded ? 0 : index),
