@@ -1,0 +1,1 @@
+export { oneWindow as createWindows } from "./windows";
