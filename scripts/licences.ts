@@ -6,6 +6,7 @@ import { format, resolveConfig } from "prettier";
 import { z } from "zod";
 
 import { dependencies } from "../package.json";
+import { CommandError, runCommand } from "./command";
 
 const EXPORT = "artifacts/production/app";
 const OUTPUT = "src/components/settings/libraries.json";
@@ -77,13 +78,11 @@ function groupOf(licence: string, all: Library[]) {
   return { licence, holders, terms };
 }
 
-async function main() {
-  if (!existsSync(EXPORT)) throw new Error("Run `npm run check:production` first.");
+void runCommand(async () => {
+  if (!existsSync(EXPORT)) throw new CommandError("Run `npm run check:production` first.");
   const libraries = shippedFolders().map(libraryIn);
   const licences = sortedSet(libraries.map(({ licence }) => licence));
   const json = JSON.stringify(licences.map((licence) => groupOf(licence, libraries)));
   writeFileSync(OUTPUT, await format(json, { ...(await resolveConfig(OUTPUT)), filepath: OUTPUT }));
   console.log(`Listed ${libraries.length} libraries in ${OUTPUT}.`);
-}
-
-void main();
+});

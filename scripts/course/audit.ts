@@ -1,8 +1,8 @@
 import { unitOf } from "@/rules/publishingUnit";
 
-import { findingsOf, type Finding } from "./audit/findings";
+import { runCommand } from "../command";
 import { assembleAsBuilt } from "./assemble/course";
-import { runCommand } from "./command";
+import { findingsOf, type Finding } from "./audit/findings";
 import { CONTENT } from "./paths";
 import { readCourse } from "./source/readCourse";
 import { scriptOf } from "./speech/script";

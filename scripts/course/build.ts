@@ -2,10 +2,11 @@ import { writeFileSync } from "node:fs";
 import { availableParallelism } from "node:os";
 
 import PQueue from "p-queue";
+import { z } from "zod";
 
+import { readArguments, runCommand } from "../command";
 import { assembleCourse } from "./assemble/course";
 import { bundledModule, courseJson } from "./assemble/outputs";
-import { runCommand } from "./command";
 import { Shelf } from "./media/shelf";
 import { builtPaths, CONTENT } from "./paths";
 import { readCourse } from "./source/readCourse";
@@ -14,6 +15,7 @@ import { readCourse } from "./source/readCourse";
 const CHECKPOINT = 100;
 
 void runCommand(async () => {
+  readArguments(z.tuple([]), "npm run course:build");
   const source = readCourse(CONTENT);
   const queue = new PQueue({ concurrency: availableParallelism() });
   const shelf = new Shelf(CONTENT, (make) => queue.add(make));

@@ -1,25 +1,22 @@
-import { existsSync, statSync } from "node:fs";
+import { statSync } from "node:fs";
 import path from "node:path";
 
-import { runCommand } from "./command";
-import { CONTENT } from "./paths";
-import { CourseError } from "./source/mistake";
-import { readCourse } from "./source/readCourse";
+import { z } from "zod";
 
-function fileNamed(argument: string): string {
-  // npm runs a script in the project's root, and INIT_CWD is where it was typed.
-  const named = path.resolve(process.env.INIT_CWD ?? "", argument);
-  const isFolder = statSync(named, { throwIfNoEntry: false })?.isDirectory();
-  const file = isFolder ? path.join(named, "unit.yaml") : named;
-  if (!existsSync(file)) throw new CourseError([{ file, cause: "there is no such file" }]);
-  return file;
+import { pathArgument, readArguments, runCommand } from "../command";
+import { CONTENT } from "./paths";
+import { readCourse, UNIT_FILE } from "./source/readCourse";
+
+/** A folder stands for its unit. The files directly in content/ are read for every unit anyway. */
+function unitFilesAt(named: string): string[] {
+  const stats = statSync(named, { throwIfNoEntry: false });
+  if (stats?.isDirectory()) return [path.join(named, UNIT_FILE)];
+  return stats && path.dirname(named) === CONTENT ? [] : [named];
 }
 
 void runCommand(() => {
-  const files = process.argv.slice(2).map(fileNamed);
-  // The files directly in content/ are read for every unit anyway.
-  const unitFiles = files.filter((file) => path.dirname(file) !== CONTENT);
-  const { units } = readCourse(CONTENT, files.length > 0 ? unitFiles : undefined);
+  const named = readArguments(z.array(pathArgument), "npm run course:check [FILES]");
+  const { units } = readCourse(CONTENT, named.length > 0 ? named.flatMap(unitFilesAt) : undefined);
   const lines = units.flatMap((unit) => unit.lines);
   console.log(`No mistakes. Units: ${units.length}. Lines: ${lines.length}.`);
 });

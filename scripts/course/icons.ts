@@ -4,7 +4,7 @@ import sharp from "sharp";
 
 import { colorsFor } from "@/theme/colors";
 
-import { runCommand } from "./command";
+import { runCommand } from "../command";
 import { ROOT } from "./paths";
 
 const { main, cue, onCue } = colorsFor({ storyOrder: 1, isDark: false, isStage: false });

@@ -4,6 +4,7 @@ import path from "node:path";
 import type { DocumentData } from "firebase-admin/firestore";
 import PQueue from "p-queue";
 
+import { mediaKeySchema } from "@/data/basics";
 import type { DraftContent } from "@/rules/publishingUnit";
 import type { MediaStore } from "@/services/mediaStore";
 
@@ -31,8 +32,9 @@ const ownerOf = (stored: DocumentData | undefined, editorId: string): string | n
 /** A file is named by a hash, so a key that the store already has is up to date. */
 async function uploadMedia(folder: string, mediaStore: MediaStore) {
   const uploads = (await readdir(folder)).map((name) => async () => {
-    const key = `course/${name}`;
-    await mediaStore.get(key).catch(() => mediaStore.put(path.join(folder, name), key));
+    const key = mediaKeySchema.safeParse(`course/${name}`).data;
+    // A file manager's own files, such as .DS_Store, have no key.
+    if (key) await mediaStore.get(key).catch(() => mediaStore.put(path.join(folder, name), key));
   });
   await new PQueue({ concurrency: UPLOADS_AT_ONCE }).addAll(uploads);
 }

@@ -1,11 +1,11 @@
-import { readFileSync } from "node:fs";
+import { z } from "zod";
 
-import { decodeWav } from "@/audio/wav";
 import { PASS_MARK } from "@/rules/score";
 
 import { assessTake } from "../../functions/src/speech";
 import { mean } from "../../functions/src/speech/sums";
-import { runCommand } from "../course/command";
+import { pathArgument, readArguments, runCommand } from "../command";
+import { readWav } from "../input";
 import { readCorpus } from "./fit/corpus";
 
 const RATINGS = { "under 5": [0, 5], "5 to 7": [5, 7], "7 and up": [7, Infinity] } as const;
@@ -17,14 +17,13 @@ const correlation = (xs: number[], ys: number[]) =>
 
 // Compares scores with the experts' ratings, on every third take of speakers no model has heard.
 void runCommand(async () => {
-  const corpus = process.argv[2];
-  if (!corpus) throw new Error("Usage: tsx scripts/speech/agreement.ts SPEECHOCEAN762_FOLDER");
+  const [corpus] = readArguments(z.tuple([pathArgument]), "npm run speech:agreement -- CORPUS");
   const utterances = readCorpus(corpus, "measuring").filter((_, i) => i % 3 === 1);
   const ratings = utterances.map(({ accuracy }) => accuracy);
   const scores: number[] = [];
   for (const { file, words } of utterances) {
     const text = words.map((word) => word.text).join(" ");
-    scores.push((await assessTake({ text, samples: decodeWav(readFileSync(file)) }))?.score ?? 0);
+    scores.push((await assessTake({ text, samples: readWav(file) }))?.score ?? 0);
   }
   console.log(`${scores.length} takes; correlation ${correlation(scores, ratings).toFixed(2)}`);
   for (const [name, [from, to]] of Object.entries(RATINGS)) {

@@ -65,7 +65,7 @@ test("a recording replaces its own clip and no other, trimmed, evened and timed"
 test("a recording that cannot serve is refused by name", async (t) => {
   const refused = (recording, cause) =>
     assert.rejects(buildWith(t, recording), new RegExp(`character\\.wav: ${cause}`));
-  await refused("ID3 and then an MP3", "this is not a PCM WAV file");
+  await refused("ID3 and then an MP3", "this is not a PCM or 32-bit float WAV file");
   await refused(encodeWav(new Int16Array(sampleCount(2000))), "the recording is silent");
   await refused(await takeOf(otherLine), "the recording does not seem to say");
 });

@@ -1,6 +1,9 @@
 import assert from "node:assert/strict";
+import { readFileSync, renameSync, writeFileSync } from "node:fs";
+import path from "node:path";
 import { test } from "node:test";
 
+import { lookUp } from "../../scripts/course/phonetics/lookUp";
 import { readCourse } from "../../scripts/course/source/readCourse";
 import { contentWith, SAMPLE_UNIT } from "./sampleCourse";
 
@@ -19,11 +22,15 @@ const MISTAKES = [
   ["an empty field", "es: Soy estudiante.", "es:", "20: es: is empty"],
   ["a value outside its list", "coach: elena", "coach: pedro", "5: coach: must be one of elena, marco"],
   ["a word for a number", "order: 1", "order: first", "3: order: must be a number"],
+  ["a fraction", "order: 1", "order: 1.5", "3: order: must be a whole number"],
   ["a colon in plain text", "Un saludo.", "Un saludo: hola.", "10: Nested mappings are not allowed in compact mappings"],
   ["a leading asterisk", "Marca el final.", "**Thirteen**", "44: text that starts with * needs quotes"],
+  ["a leading exclamation mark", "Un saludo.", "!Un saludo!", "10: text that starts with ! needs quotes"],
+  ["a number sign in plain text", "salón 13.", "salón #13.", "42: text with a # needs quotes"],
   ["a key given twice", "level: A1", "level: A1\nlevel: A2", "5: Map keys must be unique"],
   ["an unknown story", "story: mochila", "story: maleta", '2: the story "maleta" is not in stories.yaml'],
   ["an unknown speaker", "speaker: ben", "speaker: constructor", '40: "constructor" is not in cast.yaml'],
+  ["a monologue", "speaker: ben", "speaker: ana", "16: a unit needs a second speaker"],
   ["a line's id used twice", "id: room", "id: student", '39: the id "student" is used twice'],
   ["a word that is not the line's", "- a: un", "- an: un", '28: "an" stands where the line has "a"'],
   ["a word left out", "      - student: estudiante\n", "", '26: the word "student" is not listed'],
@@ -31,7 +38,8 @@ const MISTAKES = [
   ["the full line as a chunk", "[student,", "[I'm a student,", '25: the chunk "I\'m a student" is the full line'],
   ["a word that no dictionary has", / room(?=[ :])/g, " zorblat", '48: "zorblat" has no pronunciation; add it to pronunciations.yaml'],
   ["phones that are not ARPAbet", "room: salón", "room: { gloss: salón, arpabet: R U M }", "48: arpabet: must be ARPAbet with a stress digit on each vowel, such as R EH1 D"],
-  ["stress on an absent word", "chunks: [13]", "chunks: [13]\n    stress: [yes]", '46: "yes" is not in "No, room 13."'],
+  ["stress on an absent word", "chunks: [13]", "chunks: [13]\n    stress: [yes]", '46: "yes" is not a word of "No, room 13."'],
+  ["stress on a run of words", "chunks: [13]", "chunks: [13]\n    stress: [room 13]", '46: "room 13" is not a word of "No, room 13."'],
   ["a dictation of other words", "answer: a student", "answer: a teacher", "32: a dictation must be the line or a run of its words"],
   ["an unknown exercise", "type: dictation", "type: quiz", "31: type: is not a known one"],
   ["the answer among the wrong choices", "Am a student.:", "I’m a student.:", "38: the answer is among the wrong choices"],
@@ -51,6 +59,40 @@ test("an empty file is a mistake, and hides none in the next unit", (t) => {
   ]);
 });
 
+test("a file in another encoding is refused, since its accents would be lost", (t) => {
+  assert.equal(
+    reportOn(t, Buffer.from(SAMPLE_UNIT, "latin1")),
+    "1/unit.yaml: this is not UTF-8 text; save it as UTF-8",
+  );
+});
+
+test("a misnamed unit is reported, not left out of the course", (t) => {
+  const content = contentWith(t, SAMPLE_UNIT);
+  renameSync(path.join(content, "units/1/unit.yaml"), path.join(content, "units/1/unit.yml"));
+  assert.throws(() => readCourse(content), /unit\.yaml: there is no such file/);
+});
+
+function worldWith(t, name, before, after) {
+  const content = contentWith(t, SAMPLE_UNIT);
+  const file = path.join(content, name);
+  writeFileSync(file, readFileSync(file, "utf8").replace(before, after));
+  return readCourse(content);
+}
+
+test("a pronunciation counts even if its word has capitals or accents", (t) => {
+  const { pronunciations } = worldWith(
+    t,
+    "pronunciations.yaml",
+    "mexico: M EH1 K S",
+    "México: M EH1 HH",
+  );
+  assert.equal(lookUp("Mexico", pronunciations)[0].phones.join(" "), "M EH1 HH IH0 K OW2");
+});
+
+test("a character cannot take a coach's id", (t) => {
+  assert.throws(() => worldWith(t, "cast.yaml", "kate:", "marco:"), /a coach has the id "marco"/);
+});
+
 const unitFrom = (t, yaml) => ({ ...readCourse(contentWith(t, yaml)).units[0], folder: "" });
 
 test("no and 13 stay text", (t) => {
@@ -62,8 +104,9 @@ const TYPINGS = {
   "a byte order mark": (yaml) => `\ufeff${yaml}`,
   "Windows line ends": (yaml) => yaml.replaceAll("\n", "\r\n"),
   "curly quotes": (yaml) => yaml.replaceAll("'", "’").replace(/"(.*)"/g, "“$1”"),
+  comments: (yaml) => yaml.replace("order: 1", "#1 of 16\norder: 1 # 1st"),
   "combining accents": (yaml) => yaml.normalize("NFD"),
-  "no-break spaces": (yaml) => yaml.replaceAll("a student", "a\u00a0student"),
+  "no-break spaces": (yaml) => yaml.replaceAll(" ", "\u00a0"),
 };
 
 for (const [name, retype] of Object.entries(TYPINGS)) {

@@ -14,11 +14,11 @@ export function start<Step>(frameCount: number): Paths<Step> {
 }
 
 /** The costs after holding one more sound for a frame or longer. */
-export function hold(cost: Float32Array, sound: Misfits, firstFrame = 0): Float32Array {
+export function hold(cost: Float32Array, sound: Misfits): Float32Array {
   const held = new Float32Array(cost.length);
   held[0] = Infinity;
   for (let i = 1; i < cost.length; i++) {
-    held[i] = Math.min(cost[i - 1]!, held[i - 1]!) + sound[firstFrame + i - 1]!;
+    held[i] = Math.min(cost[i - 1]!, held[i - 1]!) + sound[i - 1]!;
   }
   return held;
 }

@@ -2,10 +2,10 @@ import type { MediaKey } from "@/data/basics";
 import type { Character } from "@/data/catalog";
 import { MOODS } from "@/data/line";
 
+import { CommandError } from "../../command";
 import { builtCourseSchema, type BuiltCourse } from "../builtCourse";
 import { Shelf } from "../media/shelf";
 import { createStudio, type Studio } from "../media/studio";
-import { CourseError } from "../source/mistake";
 import type { CourseSource } from "../source/readCourse";
 import { scriptOf } from "../speech/script";
 import { assembleUnit, compressionFor } from "./unit";
@@ -71,7 +71,7 @@ export async function assembleCourse(source: CourseSource, shelf: Shelf): Promis
 
 /** The same from the media that is already built, so that no system program is needed. */
 export function assembleAsBuilt(source: CourseSource, content: string): Promise<Assembly> {
-  const cause = "the YAML has changed since the last build; run `npm run course:build`";
-  const refuse = () => Promise.reject(new CourseError([{ file: content, cause }]));
+  const advice = "The YAML has changed since the last build; run `npm run course:build`.";
+  const refuse = () => Promise.reject(new CommandError(advice));
   return assembleCourse(source, new Shelf(content, refuse));
 }

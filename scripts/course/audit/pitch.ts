@@ -2,7 +2,7 @@ import path from "node:path";
 
 import type { Span } from "@/data/basics";
 
-import { run } from "../programs";
+import { praat } from "../../programs";
 
 type PitchTrack = { ms: number; hertz: number }[];
 
@@ -10,12 +10,7 @@ type PitchTrack = { ms: number; hertz: number }[];
 const ENDING_FRAMES = 9;
 
 export async function pitchTrackOf(file: string): Promise<PitchTrack> {
-  const printed = await run("praat", [
-    "--run",
-    "--no-pref-files",
-    path.join(__dirname, "pitch.praat"),
-    file,
-  ]);
+  const printed = await praat(path.join(__dirname, "pitch.praat"), [file]);
   return Array.from(printed.matchAll(/(\S+) (\S+)/g), ([, seconds, hertz]) => ({
     ms: Number(seconds) * 1000,
     hertz: Number(hertz),

@@ -5,7 +5,7 @@ import { durationMs, type Samples } from "@/audio/samples";
 import { encodeWav } from "@/audio/wav";
 import type { Timing } from "@/data/line";
 
-import { ffmpeg, inScratch } from "../programs";
+import { ffmpeg, inScratch } from "../../programs";
 import type { Take } from "../speech/synthesize";
 import type { Recipe } from "./shelf";
 

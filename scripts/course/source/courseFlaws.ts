@@ -1,6 +1,6 @@
 import type { Cast, Pronunciations, StorySource } from "./courseSchemas";
+import { repeats, under, type Flaw, type Path } from "./flaw";
 import { lineFlaws, unsayable } from "./lineFlaws";
-import { repeats, under, type Flaw, type Path } from "./mistake";
 import { speakersOf, type UnitSource } from "./unitSchema";
 
 /** What every unit refers to. */
@@ -13,6 +13,9 @@ function* unknownStory(story: string, { stories }: World): Iterable<Flaw> {
 
 export function* castFlaws(world: World): Iterable<Flaw> {
   for (const [id, { story, sample }] of Object.entries(world.cast.characters)) {
+    // The app finds the portraits of both by id.
+    if (Object.hasOwn(world.cast.coaches, id))
+      yield { at: ["characters", id], cause: `a coach has the id "${id}"` };
     yield* under(["characters", id], unknownStory(story, world));
     yield* under(["characters", id, "sample"], unsayable(sample, world.pronunciations));
   }
@@ -39,6 +42,7 @@ export function* unitFlaws(unit: UnitSource, earlier: UnitSource[], world: World
   }
   yield* under(["lines"], repeats(unit.lines, "id"));
   const context = { speakers: speakersOf(unit), pronunciations: world.pronunciations };
+  if (context.speakers.length < 2) yield { at: ["lines"], cause: "a unit needs a second speaker" };
   for (const [i, line] of unit.lines.entries())
     yield* under(["lines", i], lineFlaws(line, context));
 }

@@ -3,17 +3,22 @@ import { z } from "zod";
 
 import { COACHES } from "@/data/unit";
 
-import { arpabet, number, slug, text } from "./fields";
+import { arpabet, number, order, slug, text } from "./fields";
 
-export const storiesSchema = z.array(
-  z.strictObject({ id: slug, title: text, order: number.int() }),
-);
+export const storiesSchema = z.array(z.strictObject({ id: slug, title: text, order }));
 export type StorySource = z.infer<typeof storiesSchema>[number];
 
+/** Words are looked up in small letters without accents, however a writer spelt them here. */
+const headword = z
+  .string()
+  .toLowerCase()
+  .normalize("NFKD")
+  .overwrite((word) => word.replace(/\p{M}/gu, ""));
+
 export const pronunciationsSchema = z.strictObject({
-  words: z.record(z.string(), arpabet),
-  weak: z.record(z.string(), arpabet),
-  weak_before_vowel: z.record(z.string(), arpabet),
+  words: z.record(headword, arpabet),
+  weak: z.record(headword, arpabet),
+  weak_before_vowel: z.record(headword, arpabet),
 });
 export type Pronunciations = z.infer<typeof pronunciationsSchema>;
 
@@ -27,7 +32,10 @@ function drawnPart<Part extends "head" | "accessories" | "facialHair">(part: Par
   );
 }
 
-const colour = z.string().regex(/^[0-9a-f]{6}$/, "must be six hexadecimal digits");
+const colour = z
+  .string()
+  .toLowerCase()
+  .regex(/^[0-9a-f]{6}$/, "must be six hexadecimal digits, with no #");
 
 const lookSchema = z.strictObject({
   head: drawnPart("head"),

@@ -8,7 +8,9 @@ export const text = z.string().trim().min(1, "is empty");
 
 export const flag = z.stringbool({ error: "must be true or false" }).default(false);
 
-export const number = z.coerce.number("must be a number").positive();
+export const number = z.coerce.number("must be a number").positive("must be above 0");
+
+export const order = number.int("must be a whole number");
 
 /** Built ids join these with underscores, so an id with one could collide with another. */
 export const slug = z

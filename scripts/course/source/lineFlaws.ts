@@ -2,7 +2,7 @@ import { chunkRange, wordKey, writtenWords } from "@/rules/writtenWords";
 
 import { lookUp } from "../phonetics/lookUp";
 import type { Pronunciations } from "./courseSchemas";
-import { repeats, under, type Flaw } from "./mistake";
+import { repeats, under, type Flaw } from "./flaw";
 import { sentenceOf } from "./tiles";
 import type { Delivery, ExerciseSource, LineSource } from "./unitSchema";
 
@@ -40,8 +40,10 @@ function* chunkFlaws({ en, chunks }: LineSource): Iterable<Flaw> {
 }
 
 function* stressFlaws(text: string, { stress = [] }: Delivery): Iterable<Flaw> {
+  const keys = writtenWords(text).map((word) => wordKey(word.text));
   for (const word of stress) {
-    if (!chunkRange(text, word)) yield { at: ["stress"], cause: `"${word}" is not in "${text}"` };
+    if (keys.includes(wordKey(word))) continue;
+    yield { at: ["stress"], cause: `"${word}" is not a word of "${text}"` };
   }
 }
 

@@ -1,7 +1,7 @@
 import { readdirSync } from "node:fs";
 import path from "node:path";
 
-import type { Flaw } from "./mistake";
+import type { Flaw } from "./flaw";
 import type { UnitSource } from "./unitSchema";
 
 export type Part = "coach" | "character";

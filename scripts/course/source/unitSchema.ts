@@ -4,7 +4,7 @@ import { levelSchema } from "@/data/basics";
 import { moodSchema } from "@/data/line";
 import { COACHES, SCENES, SETTINGS } from "@/data/unit";
 
-import { arpabet, flag, number, slug, text } from "./fields";
+import { arpabet, flag, order, slug, text } from "./fields";
 import { tilesOf } from "./tiles";
 
 const MAX_TILES = 5;
@@ -86,7 +86,7 @@ export type LineSource = z.infer<typeof lineSchema>;
 export const unitSourceSchema = z.strictObject({
   id: slug,
   story: slug,
-  order: number.int(),
+  order,
   level: levelSchema,
   free: flag,
   coach: z.enum(COACHES),

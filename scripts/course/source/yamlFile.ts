@@ -1,11 +1,19 @@
-import { readFileSync } from "node:fs";
-
-import { isMap, isNode, isSeq, LineCounter, parseDocument, visit, type Document } from "yaml";
+import {
+  isMap,
+  isNode,
+  isSeq,
+  LineCounter,
+  parseDocument,
+  visit,
+  type Document,
+  type Node,
+} from "yaml";
 import type { z } from "zod";
 
 import { APOSTROPHES } from "@/rules/writtenWords";
 
-import { CourseError, type Flaw, type Mistake, type Path } from "./mistake";
+import { InputError, readText, type Mistake } from "../../input";
+import type { Flaw, Path } from "./flaw";
 
 type YamlFile<Value> = {
   value: Value;
@@ -49,10 +57,26 @@ function offsetOf(document: Document, at: Path): number {
   return offset;
 }
 
+/** Undoes what word processors and keyboards do to the marks that YAML is built from. */
 const asPlainlyTyped = (text: string) =>
-  text.normalize("NFC").replace(APOSTROPHES, "'").replaceAll("\u00a0", " ");
+  text.normalize("NFC").replace(/[“”]/g, '"').replaceAll("\u00a0", " ");
 
-/** Throws a CourseError if the file is not YAML of this shape. */
+/** Where YAML takes a part of a writer's text for its own syntax, and would drop it. */
+function lostTextIn(document: Document): [offset: number, cause: string][] {
+  const found: [number, string][] = [];
+  const report = ({ range }: Node, what: string) =>
+    void found.push([range?.[0] ?? 0, `text ${what} needs quotes`]);
+  visit(document, {
+    Alias: (_, alias) => report(alias, "that starts with *"),
+    Scalar(_, scalar) {
+      if (scalar.tag?.startsWith("!")) report(scalar, "that starts with !");
+      if (scalar.type === "PLAIN" && /^\d/.test(scalar.comment ?? "")) report(scalar, "with a #");
+    },
+  });
+  return found;
+}
+
+/** Throws an InputError if the file is not YAML of this shape. */
 export function readYaml<Value>(file: string, schema: z.ZodType<Value>): YamlFile<Value> {
   const lineCounter = new LineCounter();
   const mistakeAt = (offset: number, cause: string): Mistake => ({
@@ -60,26 +84,24 @@ export function readYaml<Value>(file: string, schema: z.ZodType<Value>): YamlFil
     line: lineCounter.linePos(offset).line,
     cause,
   });
-  // Editors curl the quotes around a value too, so these are straightened before parsing.
-  const typed = new TextDecoder().decode(readFileSync(file)).replace(/[“”]/g, '"');
+  const typed = asPlainlyTyped(readText(file));
   const document = parseDocument(typed, { lineCounter, schema: "failsafe", prettyErrors: false });
-  // The parser's later errors mostly follow from its first.
-  const unreadable = document.errors
-    .slice(0, 1)
-    .map(({ pos, message }) => mistakeAt(pos[0], message));
+  const unreadable = [
+    // The parser's later errors mostly follow from its first.
+    ...document.errors.slice(0, 1).map(({ pos, message }) => mistakeAt(pos[0], message)),
+    ...lostTextIn(document).map((lost) => mistakeAt(...lost)),
+  ];
+  if (unreadable.length > 0) throw new InputError(...unreadable);
+  // Only after parsing, since a straight apostrophe would open or close a quoted value.
   visit(document, {
     Scalar(_, scalar) {
-      scalar.value = asPlainlyTyped(String(scalar.value ?? ""));
-    },
-    Alias(_, alias) {
-      unreadable.push(mistakeAt(alias.range?.[0] ?? 0, "text that starts with * needs quotes"));
+      scalar.value = String(scalar.value ?? "").replace(APOSTROPHES, "'");
     },
   });
-  if (unreadable.length > 0) throw new CourseError(unreadable);
 
   const locate = (flaws: Iterable<Flaw>) =>
     Array.from(flaws, ({ at, cause }) => mistakeAt(offsetOf(document, at), cause));
   const parsed = schema.safeParse(document.toJS(), { error: wording });
-  if (!parsed.success) throw new CourseError(locate(parsed.error.issues.flatMap(flawsOf)));
+  if (!parsed.success) throw new InputError(...locate(parsed.error.issues.flatMap(flawsOf)));
   return { value: parsed.data, locate };
 }

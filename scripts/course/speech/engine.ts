@@ -4,9 +4,9 @@ import type { Samples } from "@/audio/samples";
 import { decodeWav } from "@/audio/wav";
 import type { Span } from "@/data/basics";
 
+import { inScratch } from "../../programs";
 import { isLetterName } from "../phonetics/lookUp";
 import type { Phone } from "../phonetics/phones";
-import { inScratch } from "../programs";
 import type { ScriptWord } from "./script";
 
 /** The phones decide the sound. The spelling only tells an engine which words are small ones. */

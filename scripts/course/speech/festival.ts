@@ -1,6 +1,6 @@
 import { readFile, writeFile } from "node:fs/promises";
 
-import { run } from "../programs";
+import { run } from "../../programs";
 import type { Engine, EngineWord } from "./engine";
 
 /** A lexicon holds one reading for each spelling, so a second reading gets another spelling. */

@@ -1,4 +1,4 @@
-import { run } from "../programs";
+import { run } from "../../programs";
 import type { Voice } from "../source/courseSchemas";
 import type { Engine, EngineWord } from "./engine";
 

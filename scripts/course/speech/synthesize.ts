@@ -7,7 +7,7 @@ import { trimSilence } from "@/audio/silence";
 import { decodeWav, encodeWav } from "@/audio/wav";
 import type { Span } from "@/data/basics";
 
-import { inScratch, run } from "../programs";
+import { inScratch, praat } from "../../programs";
 import type { Voice } from "../source/courseSchemas";
 import { say } from "./engine";
 import { festivalSlt } from "./festival";
@@ -57,10 +57,7 @@ async function sayPlainly({ script, voice, pace }: Speech) {
 function reshape(samples: Samples, voice: Voice, melody: PitchPoint[]): Promise<Samples> {
   return inScratch(async (at) => {
     await writeFile(at("plain.wav"), encodeWav(samples));
-    await run("praat", [
-      "--run",
-      "--no-pref-files",
-      path.join(__dirname, "reshape.praat"),
+    await praat(path.join(__dirname, "reshape.praat"), [
       at("plain.wav"),
       at("reshaped.wav"),
       String(Math.round(SAMPLE_RATE * voice.formants)),

@@ -5,10 +5,10 @@ import sharp from "sharp";
 import type { Samples } from "@/audio/samples";
 import { encodeWav } from "@/audio/wav";
 
+import { ffmpeg, inScratch } from "../../programs";
 import { timingOf } from "../media/audio";
 import type { Product } from "../media/shelf";
 import { drawPortrait } from "../pictures/portrait";
-import { ffmpeg, inScratch } from "../programs";
 import type { Look } from "../source/courseSchemas";
 import { synthesize, type Speech } from "../speech/synthesize";
 import { CAPTION_WIDTH, frameSvg, PORTRAIT_SIZE, type Backdrop, type Palette } from "./frame";
@@ -53,16 +53,8 @@ const encode = (shots: Shot[], backdrop: Backdrop, soundtrack: Samples) =>
     const list = shots.map(({ ms }, i) => `file ${i}.png\nduration ${ms / 1000}\n`);
     await writeFile(at("shots.txt"), `${list.join("")}file ${shots.length - 1}.png\n`);
     await writeFile(at("voice.wav"), encodeWav(soundtrack));
-    await ffmpeg([
-      "-f",
-      "concat",
-      "-i",
-      at("shots.txt"),
-      "-i",
-      at("voice.wav"),
-      ...ENCODING,
-      at("video.mp4"),
-    ]);
+    const inputs = ["-f", "concat", "-i", at("shots.txt"), "-i", at("voice.wav")];
+    await ffmpeg([...inputs, ...ENCODING, at("video.mp4")]);
     return readFile(at("video.mp4"));
   });
 

@@ -1,5 +1,6 @@
 import { wordKey, writtenWords } from "@/rules/writtenWords";
 
+import { CommandError } from "../../command";
 import { tilesOf, type Tile } from "../source/tiles";
 import { heading, type Sprite } from "./lettering";
 
@@ -58,5 +59,7 @@ export async function layOutTiles(steps: string[], color: string): Promise<Place
       rows.length <= fit.rows && rows.every((row) => widthOf(row) <= ROOM);
     if (layouts.every(fits)) return layouts.map(placed);
   }
-  throw new Error(`One of these rows of tiles is too long for a video:\n${steps.join("\n")}`);
+  throw new CommandError(
+    `One of these rows of tiles is too long for a video:\n${steps.join("\n")}`,
+  );
 }

@@ -1,7 +1,8 @@
-import { readFileSync } from "node:fs";
 import { join, resolve } from "node:path";
 
 import { z } from "zod";
+
+import { readText } from "../../input";
 
 const ADULT_AGE = 18;
 /** Younger children's voices are too far from any learner's to be worth the training time. */
@@ -18,7 +19,7 @@ const ratingSchema = z.object({ accuracy: meanRating, words: z.array(ratedWordSc
 export type Utterance = z.infer<typeof ratingSchema> & { file: string; age: number };
 
 function readTable(file: string): Map<string, string> {
-  const rows = readFileSync(file, "utf8").trim().split("\n");
+  const rows = readText(file).trim().split("\n");
   return new Map(rows.map((row) => z.tuple([z.string(), z.string()]).parse(row.split(/\s+/))));
 }
 
@@ -33,7 +34,7 @@ function purposeOf(half: string, speaker: string, ages: Map<string, string>): Pu
 export function readCorpus(folder: string, purpose: Purpose): Utterance[] {
   const ratings = z
     .record(z.string(), ratingSchema)
-    .parse(JSON.parse(readFileSync(join(folder, "resource", "scores-detail.json"), "utf8")));
+    .parse(JSON.parse(readText(join(folder, "resource", "scores-detail.json"))));
   return ["train", "test"].flatMap((half) => {
     const ages = readTable(join(folder, half, "spk2age"));
     const files = readTable(join(folder, half, "wav.scp"));

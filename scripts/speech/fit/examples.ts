@@ -1,5 +1,4 @@
 import { execFileSync } from "node:child_process";
-import { readFileSync } from "node:fs";
 
 import { sampleCount, type Samples } from "@/audio/samples";
 import { trimSilence } from "@/audio/silence";
@@ -12,6 +11,7 @@ import { FRAME_MS } from "../../../functions/src/speech/network/melBands";
 import { isVowel, PHONES, type Phones } from "../../../functions/src/speech/phones";
 import type { Recogniser } from "../../../functions/src/speech/recogniser";
 import { nearMisses } from "../../../functions/src/speech/slips";
+import { readWav } from "../../input";
 import { seededChance, type Chance } from "../chance";
 import { amplified, cough, hum, inTurn, noise, silence, withNoise } from "../sounds";
 import { readCorpus, type Utterance } from "./corpus";
@@ -152,7 +152,7 @@ export async function* judgeExamples(corpus: string, lookUp: Material["lookUp"])
   const material = { chance: seededChance(2), lookUp, lines };
   for (const [i, { file, words }] of utterances.entries()) {
     const makeExamples = i % 2 === 0 ? examplesFrom : shortExamplesFrom;
-    yield* makeExamples(trimSilence(decodeWav(readFileSync(file))), words, material);
+    yield* makeExamples(trimSilence(readWav(file)), words, material);
     if (i % 4 >= 2) continue;
     const synthetic = await sayAloud(lines[i]!.join(" "), material.chance);
     const flawless = words.map(({ text }) => ({ text, accuracy: 10 }));

@@ -1,15 +1,15 @@
-import { appendFileSync, mkdirSync, readFileSync } from "node:fs";
+import { appendFileSync, mkdirSync } from "node:fs";
 import { join } from "node:path";
 
 import type { Decoder } from "soundswallower";
 
 import type { Samples } from "@/audio/samples";
 import { trimSilence } from "@/audio/silence";
-import { decodeWav } from "@/audio/wav";
 
 import { createDecoder, search } from "../../../functions/src/speech/decoder";
 import { BAND_COUNT, FRAME_MS, melBands } from "../../../functions/src/speech/network/melBands";
 import { PHONES, statesOf } from "../../../functions/src/speech/phones";
+import { readWav } from "../../input";
 import { seededChance } from "../chance";
 import { readCorpus, type Utterance } from "./corpus";
 import { sayAloud } from "./syntheticSpeech";
@@ -78,6 +78,6 @@ export async function labelFrames(corpus: string, folder: string): Promise<void>
   }
   for (const { file, words, age } of utterances) {
     await suitAge(decoder, age);
-    add(age < 13 ? "child" : "adult", decodeWav(readFileSync(file)), words);
+    add(age < 13 ? "child" : "adult", readWav(file), words);
   }
 }

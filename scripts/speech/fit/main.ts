@@ -1,9 +1,11 @@
 import { execFileSync } from "node:child_process";
 import { join } from "node:path";
 
-import { runCommand } from "../../course/command";
+import { z } from "zod";
+
+import { pathArgument, readArguments, runCommand } from "../../command";
 import { ROOT } from "../../course/paths";
-import { inScratch } from "../../course/programs";
+import { inScratch } from "../../programs";
 import { describeWords } from "./describeWords";
 import { labelFrames } from "./labelFrames";
 
@@ -13,10 +15,10 @@ const STAGES = {
 };
 
 void runCommand(async () => {
-  const [stage, corpus] = process.argv.slice(2);
-  if ((stage !== "network" && stage !== "judge") || !corpus) {
-    throw new Error("Usage: tsx scripts/speech/fit/main.ts network|judge SPEECHOCEAN762_FOLDER");
-  }
+  const [stage, corpus] = readArguments(
+    z.tuple([z.enum(["network", "judge"]), pathArgument]),
+    "npm run speech:fit -- network|judge CORPUS",
+  );
   const { prepare, trainer } = STAGES[stage];
   const weights = join(ROOT, "functions/src/speech", stage, "weights.json");
   await inScratch(async (at) => {

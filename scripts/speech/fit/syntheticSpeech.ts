@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import type { Samples } from "@/audio/samples";
 import { decodeWav } from "@/audio/wav";
 
-import { inScratch, run } from "../../course/programs";
+import { inScratch, run } from "../../programs";
 import type { Chance } from "../chance";
 
 /** The course's synthetic voices, with their usual pitch in hertz. */

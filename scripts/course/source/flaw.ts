@@ -1,24 +1,7 @@
-import path from "node:path";
-
 export type Path = readonly PropertyKey[];
 
 /** Something wrong in a document, at the value that `at` leads to. */
 export type Flaw = { at: Path; cause: string };
-
-/** A recording has no line. */
-export type Mistake = { file: string; line?: number; cause: string };
-
-const describe = ({ file, line, cause }: Mistake) =>
-  `${path.relative(process.cwd(), file)}${line ? `:${line}` : ""}: ${cause}`;
-
-export class CourseError extends Error {
-  readonly mistakes: Mistake[];
-
-  constructor(mistakes: Mistake[]) {
-    super(mistakes.map(describe).join("\n"));
-    this.mistakes = mistakes;
-  }
-}
 
 export function* under(parent: Path, flaws: Iterable<Flaw>): Iterable<Flaw> {
   for (const { at, cause } of flaws) yield { at: [...parent, ...at], cause };

@@ -4,6 +4,8 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 
+import { CommandError } from "./command";
+
 /** Runs a system program with no shell between, and returns what it printed. */
 export async function run(
   program: "festival" | "flite" | "praat" | "ffmpeg",
@@ -13,12 +15,15 @@ export async function run(
     return (await promisify(execFile)(program, args)).stdout;
   } catch (cause) {
     if (!(cause instanceof Error && "code" in cause && cause.code === "ENOENT")) throw cause;
-    throw new Error(`Rebuilding media needs ${program}; see docs/course.md.`);
+    throw new CommandError(`${program} is not installed; see docs/course.md.`);
   }
 }
 
 export const ffmpeg = (args: string[]) =>
   run("ffmpeg", ["-nostdin", "-loglevel", "error", ...args]);
+
+export const praat = (script: string, args: string[]) =>
+  run("praat", ["--run", "--no-pref-files", script, ...args]);
 
 /** Lends a temporary folder, as a function that gives the path of a file in it. */
 export async function inScratch<Result>(
