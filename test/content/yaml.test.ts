@@ -30,7 +30,6 @@ const MISTAKES = [
   ["a key given twice", "level: A1", "level: A1\nlevel: A2", "5: Map keys must be unique"],
   ["an unknown story", "story: mochila", "story: maleta", '2: the story "maleta" is not in stories.yaml'],
   ["an unknown speaker", "speaker: ben", "speaker: constructor", '40: "constructor" is not in cast.yaml'],
-  ["a monologue", "speaker: ben", "speaker: ana", "16: a unit needs a second speaker"],
   ["a line's id used twice", "id: room", "id: student", '39: the id "student" is used twice'],
   ["a word that is not the line's", "- a: un", "- an: un", '28: "an" stands where the line has "a"'],
   ["a word left out", "      - student: estudiante\n", "", '26: the word "student" is not listed'],
@@ -41,6 +40,7 @@ const MISTAKES = [
   ["stress on an absent word", "chunks: [13]", "chunks: [13]\n    stress: [yes]", '46: "yes" is not a word of "No, room 13."'],
   ["stress on a run of words", "chunks: [13]", "chunks: [13]\n    stress: [room 13]", '46: "room 13" is not a word of "No, room 13."'],
   ["a dictation of other words", "answer: a student", "answer: a teacher", "32: a dictation must be the line or a run of its words"],
+  ["a clip with no words", "exercises: []", "exercises: [{ type: voice_identify, speaker: ana, says: … }]", '50: "…" has no words to say'],
   ["an unknown exercise", "type: dictation", "type: quiz", "31: type: is not a known one"],
   ["the answer among the wrong choices", "Am a student.:", "I’m a student.:", "38: the answer is among the wrong choices"],
 ];

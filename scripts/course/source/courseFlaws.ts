@@ -42,7 +42,6 @@ export function* unitFlaws(unit: UnitSource, earlier: UnitSource[], world: World
   }
   yield* under(["lines"], repeats(unit.lines, "id"));
   const context = { speakers: speakersOf(unit), pronunciations: world.pronunciations };
-  if (context.speakers.length < 2) yield { at: ["lines"], cause: "a unit needs a second speaker" };
   for (const [i, line] of unit.lines.entries())
     yield* under(["lines", i], lineFlaws(line, context));
 }

@@ -9,7 +9,9 @@ import type { Delivery, ExerciseSource, LineSource } from "./unitSchema";
 type Context = { speakers: string[]; pronunciations: Pronunciations };
 
 export function* unsayable(text: string, pronunciations: Pronunciations): Iterable<Flaw> {
-  for (const word of writtenWords(text)) {
+  const words = writtenWords(text);
+  if (words.length === 0) yield { at: [], cause: `"${text}" has no words to say` };
+  for (const word of words) {
     if (lookUp(word.text, pronunciations)) continue;
     yield { at: [], cause: `"${word.text}" has no pronunciation; add it to pronunciations.yaml` };
   }
