@@ -1,4 +1,4 @@
-import { createAction } from "@reduxjs/toolkit";
+import { createAction, isAnyOf } from "@reduxjs/toolkit";
 
 import type { Catalog } from "@/data/catalog";
 import type { Identity } from "@/data/local";
@@ -16,6 +16,11 @@ export const accountOpened = createAction<{
   records: LearnerRecord[];
   catalog: Catalog | null;
 }>("accountOpened");
+
+/** Another window has changed the open account's rows. */
+export const rowsReloaded = createAction<{ rows: AccountRows }>("rowsReloaded");
+
+export const bringsRows = isAnyOf(accountOpened, rowsReloaded);
 
 export const accountClosed = createAction("accountClosed");
 

@@ -4,7 +4,7 @@ import type { Unit } from "@/data/unit";
 import { newUser } from "@/rules/learner";
 import { summaryOf } from "@/rules/publishingUnit";
 import type { Services } from "@/services/services";
-import { openAccountStorage } from "@/storage/accountStorage";
+import { openAccountStorage, PREVIEWS } from "@/storage/accountStorage";
 import type { KeyValueStore } from "@/storage/tables";
 
 import { catalogLoaded, unitLoaded } from "./course/slice";
@@ -35,8 +35,9 @@ export function createPreviewStore(
   services: Services,
   { editor, unit, catalog }: { editor: Identity; unit: Unit; catalog: Catalog },
 ) {
-  const store = createStore({ ...services, storage: forgetful, mediaStore: undefined });
-  const local = openAccountStorage(forgetful, services.files, `${editor.uid}/preview`);
+  const sandbox = { ...services, storage: forgetful, mediaStore: undefined };
+  const store = createStore(sandbox);
+  const local = openAccountStorage(sandbox, `${editor.uid}/${PREVIEWS}/${services.newId()}`);
   const user = { ...newUser(editor, new Date().toISOString()), opened_unit_ids: [unit.id] };
   store.dispatch((dispatch, _getState, { session }) => {
     session.account = { ...createAccount(services, editor), local };

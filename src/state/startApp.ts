@@ -3,6 +3,7 @@ import { deviceTables } from "@/storage/deviceStorage";
 
 import { clockTicked, connectionChanged, selectIsOnline } from "./device/slice";
 import { deviceLoaded } from "./events";
+import { followOtherWindows } from "./otherWindows";
 import { forgetDeletedAccounts } from "./session/deletion";
 import { switchAccount } from "./session/switchAccount";
 import { syncNow } from "./sync/thunks";
@@ -30,6 +31,7 @@ const watchSurroundings = (): AppThunk<void> => (dispatch, getState, services) =
 export const startApp = (): AppThunk => async (dispatch, _getState, services) => {
   dispatch(readClock());
   dispatch(watchSurroundings());
+  dispatch(followOtherWindows());
   const rows = await deviceTables(services.storage).load();
   dispatch(deviceLoaded(rows));
   if (rows.session.current) await dispatch(switchAccount(rows.session.current));

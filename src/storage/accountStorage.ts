@@ -13,12 +13,14 @@ import {
 import { receiptSchema } from "@/data/purchase";
 import { learnerRecordSchema } from "@/data/records";
 import type { FileArea } from "@/services/files/fileArea";
+import type { Services } from "@/services/services";
 
 import { createArchive } from "./archive";
+import { createOutboxRows } from "./outboxRows";
 import { createTables, type KeyValueStore, type Rows } from "./tables";
 
 const TABLES = {
-  /** Changed records that the server has not confirmed, by record key. */
+  /** Changed records that the server has not confirmed. One record may have several rows. */
   outbox: learnerRecordSchema,
   /** What the server last granted, as `current`. */
   grants: z.object({ entitlement: entitlementSchema.nullable(), isEditor: z.boolean() }),
@@ -36,10 +38,14 @@ const TABLES = {
 };
 export type AccountRows = Rows<typeof TABLES>;
 
+/** The folder within an editor's own in which each preview of a draft keeps its takes. */
+export const PREVIEWS = "preview";
+
 export type AccountStorage = ReturnType<typeof openAccountStorage>;
 
 /** All that one account keeps on the device. */
-export function openAccountStorage(store: KeyValueStore, area: FileArea, uid: string) {
+export function openAccountStorage(services: Services, uid: string) {
+  const { storage: store, files: area, windows, newId } = services;
   const folder = `accounts/${uid}`;
   const writes = new PQueue();
   let isOpen = true;
@@ -59,6 +65,7 @@ export function openAccountStorage(store: KeyValueStore, area: FileArea, uid: st
     multiSet: (pairs) => whileOpen(() => store.multiSet(pairs)),
     multiRemove: (keys) => whileOpen(() => store.multiRemove(keys)),
   };
+  const tables = createTables(guardedStore, folder, TABLES);
 
   async function close() {
     isOpen = false;
@@ -68,11 +75,13 @@ export function openAccountStorage(store: KeyValueStore, area: FileArea, uid: st
   return {
     folder,
     takesFolder: `${folder}/takes`,
+    previewsFolder: `${folder}/${PREVIEWS}`,
     recitalFolder: (unitId: string) => `${folder}/recitals/${unitId}`,
     performancePath: (id: string) => `${folder}/performances/${id}.wav`,
     files,
-    tables: createTables(guardedStore, folder, TABLES),
-    archive: createArchive(files, `${folder}/records`),
+    tables,
+    outbox: createOutboxRows(tables, newId),
+    archive: createArchive(files, windows, `${folder}/records`),
     close,
     async wipe() {
       await close();

@@ -1,8 +1,8 @@
-import PQueue from "p-queue";
 import { z } from "zod";
 
 import {
   cursorSchema,
+  FOLLOWED_KINDS,
   learnerRecordSchema,
   recordKey,
   type Cursor,
@@ -12,6 +12,7 @@ import {
 import { mergeRecord } from "@/rules/merge";
 import { textHash } from "@/rules/textHash";
 import type { FileArea } from "@/services/files/fileArea";
+import type { Windows } from "@/services/windows/windows";
 
 import { encode, readSaved } from "./format";
 
@@ -37,15 +38,18 @@ function copiesOf(record: LearnerRecord): [Shelf, LearnerRecord][] {
 }
 
 /** The device's copy of what the server holds for one account. Unsent work is in the outbox. */
-export function createArchive(files: FileArea, folder: string) {
-  const oneAtATime = new PQueue({ concurrency: 1 });
-  const cursors = `${folder}/cursors`;
+export function createArchive(files: FileArea, windows: Windows, folder: string) {
+  const cursorFolder = `${folder}/cursors`;
+  const cursorPath = (kind: FollowedKind) => `${cursorFolder}/${kind}.json`;
+  /** This window's own: another may move the saved ones past records that this one has not seen. */
+  const cursors = new Map<FollowedKind, Promise<Cursor | undefined>>();
 
   async function readShard(path: string): Promise<LearnerRecord[]> {
     const records = await readSaved(files, path, shardSchema);
     if (!records && (await files.exists(path))) {
       // Without its cursors, the next sync fetches everything again.
-      await files.remove(cursors);
+      cursors.clear();
+      await files.remove(cursorFolder);
       await files.remove(path);
     }
     return records ?? [];
@@ -60,11 +64,22 @@ export function createArchive(files: FileArea, folder: string) {
     await files.write(path, encode([...held.values()]));
   }
 
+  async function readShelf(shelf: Shelf): Promise<LearnerRecord[]> {
+    const shards = await files.list(`${folder}/${shelf}`);
+    return (await Promise.all(shards.map(({ path }) => readShard(path)))).flat();
+  }
+
   return {
-    async load(shelf: Shelf): Promise<LearnerRecord[]> {
-      const shards = await files.list(`${folder}/${shelf}`);
-      return (await Promise.all(shards.map(({ path }) => readShard(path)))).flat();
+    /** Gives the `launch` shelf. */
+    open() {
+      // Asked for first, so that they cannot be newer than the records.
+      for (const kind of FOLLOWED_KINDS) {
+        cursors.set(kind, readSaved(files, cursorPath(kind), cursorSchema));
+      }
+      return readShelf("launch");
     },
+
+    readLibrary: () => readShelf("library"),
 
     async add(records: LearnerRecord[]): Promise<void> {
       const byShard: Record<string, LearnerRecord[]> = {};
@@ -73,13 +88,15 @@ export function createArchive(files: FileArea, folder: string) {
         (byShard[path] ??= []).push(record);
       }
       for (const [path, additions] of Object.entries(byShard)) {
-        await oneAtATime.add(() => addToShard(path, additions));
+        await windows.inTurn(path, () => addToShard(path, additions));
       }
     },
 
-    cursor: (kind: FollowedKind) => readSaved(files, `${cursors}/${kind}.json`, cursorSchema),
+    cursor: async (kind: FollowedKind) => cursors.get(kind),
 
-    saveCursor: (kind: FollowedKind, cursor: Cursor) =>
-      files.write(`${cursors}/${kind}.json`, encode(cursor)),
+    saveCursor(kind: FollowedKind, cursor: Cursor) {
+      cursors.set(kind, Promise.resolve(cursor));
+      return files.write(cursorPath(kind), encode(cursor));
+    },
   };
 }

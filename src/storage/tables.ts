@@ -24,6 +24,11 @@ export function createTables<Of extends Schemas>(
   const ownKeys = async () =>
     (await store.getAllKeys()).filter((key) => key.startsWith(`${folder}/`));
 
+  // On a phone, AsyncStorage's calls throw when given no keys.
+  async function removeKeys(keys: string[]) {
+    if (keys.length > 0) await store.multiRemove(keys);
+  }
+
   return {
     async load(): Promise<Rows<Of>> {
       const keys = await ownKeys();
@@ -53,11 +58,13 @@ export function createTables<Of extends Schemas>(
       }
     },
 
-    remove: (table: keyof Of & string, id: string) => store.multiRemove([keyOf(table, id)]),
-
-    async clear(): Promise<void> {
-      const keys = await ownKeys();
-      if (keys.length > 0) await store.multiRemove(keys);
+    async has(table: keyof Of & string, id: string): Promise<boolean> {
+      return (await store.multiGet([keyOf(table, id)])).some(([, text]) => text);
     },
+
+    remove: (table: keyof Of & string, ...ids: string[]) =>
+      removeKeys(ids.map((id) => keyOf(table, id))),
+
+    clear: async () => removeKeys(await ownKeys()),
   };
 }

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { FailureKind } from "@/data/failure";
 import type { Download } from "@/data/local";
+import { isSameData } from "@/rules/merge";
 import { accountClosed, deviceLoaded } from "@/state/events";
 
 /** Each is by unit id. */
@@ -39,7 +40,12 @@ export const downloadsSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(deviceLoaded, (state, { payload }) => {
-        state.wanted = payload.downloads;
+        // A running download takes a new object for a new request, and would start again.
+        for (const id of Object.keys({ ...state.wanted, ...payload.downloads })) {
+          const saved = payload.downloads[id];
+          if (!saved) delete state.wanted[id];
+          else if (!isSameData(saved, state.wanted[id])) state.wanted[id] = saved;
+        }
       })
       .addCase(accountClosed, (state) => {
         state.bytesDone = {};

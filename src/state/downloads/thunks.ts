@@ -49,7 +49,7 @@ export const removeDownloads =
   async (dispatch, getState, { storage, files }) => {
     const ids = unitIds.filter((id) => getState().downloads.wanted[id]?.included === false);
     dispatch(downloadsRemoved(ids));
-    await Promise.all(ids.map((id) => deviceTables(storage).remove("downloads", id)));
+    await deviceTables(storage).remove("downloads", ...ids);
     for (const id of ids) {
       await dispatch(releaseMedia(id, (await courseFiles(files).manifest(id).read()) ?? []));
     }

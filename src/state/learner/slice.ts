@@ -3,7 +3,7 @@ import { createSlice, freeze, original, type PayloadAction } from "@reduxjs/tool
 import type { Place } from "@/data/local";
 import type { DataOf, FollowedKind, LearnerRecord } from "@/data/records";
 import { isSameData, mergeRecord } from "@/rules/merge";
-import { accountOpened, recordsChanged } from "@/state/events";
+import { accountOpened, bringsRows, recordsChanged } from "@/state/events";
 
 type LearnerState = { [Kind in FollowedKind | "users"]: Record<string, DataOf[Kind]> } & {
   places: Record<string, Place>;
@@ -53,11 +53,12 @@ export const learnerSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(accountOpened, (state, { payload }) => {
-        absorb(state, payload.records);
-        state.places = payload.rows.places;
-      })
-      .addCase(recordsChanged, (state, { payload }) => absorb(state, payload)),
+      .addCase(accountOpened, (state, { payload }) => absorb(state, payload.records))
+      .addCase(recordsChanged, (state, { payload }) => absorb(state, payload))
+      .addMatcher(bringsRows, (state, { payload: { rows } }) => {
+        absorb(state, Object.values(rows.outbox));
+        state.places = rows.places;
+      }),
 });
 
 export const { recordsArrived, libraryLoaded, placeReached } = learnerSlice.actions;

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Recital } from "@/data/local";
-import { accountOpened } from "@/state/events";
+import { bringsRows } from "@/state/events";
 
 type PerformancesState = {
   /** By unit id. */
@@ -35,7 +35,7 @@ export const performancesSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(accountOpened, (state, { payload: { rows } }) => {
+    builder.addMatcher(bringsRows, (state, { payload: { rows } }) => {
       state.recitals = rows.recitals;
       state.erased = rows.erased;
     }),

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Receipt } from "@/data/purchase";
-import { accountOpened } from "@/state/events";
+import { bringsRows } from "@/state/events";
 
 /** Receipts that the server has yet to accept or refuse. */
 const initialState: Record<string, Receipt> = {};
@@ -18,7 +18,7 @@ export const receiptsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(accountOpened, (_state, { payload }) => payload.rows.receipts),
+    builder.addMatcher(bringsRows, (_state, { payload }) => payload.rows.receipts),
 });
 
 export const { receiptObtained, receiptSettled } = receiptsSlice.actions;

@@ -14,12 +14,12 @@ export type JobName = LearnerJob | EditorJob;
 export type Account = ReturnType<typeof createAccount>;
 
 /** What exists only while one account is signed in. */
-export function createAccount({ backend, storage, files }: Services, identity: Identity) {
+export function createAccount(services: Services, identity: Identity) {
   const workers = new Map<JobName, Worker>();
   return {
     ...identity,
-    remote: backend.remoteFor(identity.uid),
-    local: openAccountStorage(storage, files, identity.uid),
+    remote: services.backend.remoteFor(identity.uid),
+    local: openAccountStorage(services, identity.uid),
     workers,
     wake: (job: JobName, delayMs?: number) => workers.get(job)?.wake(delayMs),
     unitRequests: sharedByKey<Unit>(),

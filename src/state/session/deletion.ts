@@ -11,8 +11,9 @@ import { signOut } from "./thunks";
 
 const wipe =
   (uid: string): AppThunk =>
-  async (_dispatch, _getState, { storage, files, media }) => {
-    await openAccountStorage(storage, files, uid).wipe();
+  async (_dispatch, _getState, services) => {
+    const { storage, media } = services;
+    await openAccountStorage(services, uid).wipe();
     await media.evict(await media.cachedKeys(`users/${uid}`));
     await deviceTables(storage).remove("accounts", uid);
   };

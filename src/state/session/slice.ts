@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { FailureKind } from "@/data/failure";
 import type { Entitlement } from "@/data/learner";
 import type { Identity } from "@/data/local";
-import { accountClosed, accountOpened } from "@/state/events";
+import { accountClosed, accountOpened, bringsRows } from "@/state/events";
 
 export type Grants = { entitlement: Entitlement | null; isEditor: boolean };
 
@@ -49,10 +49,12 @@ export const sessionSlice = createSlice({
       .addCase(accountOpened, (state, { payload }) => {
         state.hasStarted = true;
         state.identity = payload.identity;
-        state.grants = payload.rows.grants.current ?? state.grants;
       })
       .addCase(accountClosed, (state) => {
         state.hasStarted = true;
+      })
+      .addMatcher(bringsRows, (state, { payload: { rows } }) => {
+        state.grants = rows.grants.current ?? state.grants;
       }),
 });
 

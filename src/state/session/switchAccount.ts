@@ -12,16 +12,16 @@ const open =
   async (dispatch, _getState, services) => {
     const account = createAccount(services, identity);
     const device = deviceTables(services.storage);
-    const [rows, archived, catalog = null] = await Promise.all([
+    const [rows, records, catalog = null] = await Promise.all([
       account.local.tables.load(),
-      account.local.archive.load("launch"),
+      account.local.archive.open(),
       courseFiles(services.files).catalog.read(),
       dispatch(saveOrWarn(device.set("accounts", { [identity.uid]: true }))),
       dispatch(saveOrWarn(device.set("session", { current: identity }))),
     ]);
     services.session.account = account;
-    const records = [...archived, ...Object.values(rows.outbox)];
     dispatch(accountOpened({ identity, rows, records, catalog }));
+    account.local.outbox.note(rows.outbox);
     dispatch(startJobs(account));
   };
 

@@ -38,7 +38,7 @@ const settleNews = () =>
 
 const loadLibrary = () =>
   accountThunk(async ({ dispatch, local, wake }) => {
-    dispatch(libraryLoaded(await local.archive.load("library")));
+    dispatch(libraryLoaded(await local.archive.readLibrary()));
     wake("uploads");
     await dispatch(discardOldTakes());
   });

@@ -11,7 +11,7 @@ import { changeRefused, changesConfirmed, outboxSaveEnded } from "./slice";
 const BATCH_SIZE = 10;
 const SOON_MS = 300;
 /** A line's steps come seconds apart, so waiting turns several writes into one. */
-const MID_LINE_MS = 20_000;
+export const MID_LINE_MS = 20_000;
 const ECHO_MS = 2_000;
 
 const isMidLine = (record: LearnerRecord) => record.kind === "progress" && !record.data.mastered;
@@ -22,8 +22,8 @@ export const commit = (records: LearnerRecord[]) =>
     if (records.length === 0) return;
     dispatch(recordsChanged(records));
     const { outbox, hasUnsaved } = getState().sync;
-    const rows = Object.fromEntries(records.map((record) => [recordKey(record), record]));
-    const saving = local.tables.set("outbox", hasUnsaved ? outbox : rows);
+    const keys = hasUnsaved ? Object.keys(outbox) : records.map(recordKey);
+    const saving = local.outbox.save(keys.map((key) => outbox[key]!));
     const isSaved = await dispatch(saveOrWarn(saving));
     if (hasUnsaved || !isSaved) dispatch(outboxSaveEnded({ isSaved }));
     wake("outbox", records.every(isMidLine) ? MID_LINE_MS : SOON_MS);
@@ -39,8 +39,7 @@ const deliver = (batch: LearnerRecord[]) =>
     dispatch(changesConfirmed(done));
     wake("echo", ECHO_MS);
     // Otherwise the saved outbox is the device's only copy. Sending it again does no harm.
-    if (!isArchived) return;
-    await Promise.all(done.map((record) => local.tables.remove("outbox", recordKey(record))));
+    if (isArchived) await local.outbox.remove(done);
   });
 
 const send = (batch: LearnerRecord[]): AppThunk =>

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { recordKey, type FollowedKind, type LearnerRecord, type RecordKind } from "@/data/records";
-import { accountOpened, recordsChanged } from "@/state/events";
+import { isSameData, mergeRecord } from "@/rules/merge";
+import { bringsRows, recordsChanged } from "@/state/events";
 
 type SyncState = {
   /** By record key, so that a record changed many times is sent once. */
@@ -15,6 +16,16 @@ type SyncState = {
 };
 
 const initialState: SyncState = { outbox: {}, refused: {}, written: {}, hasUnsaved: false };
+
+function enqueue({ outbox, refused }: SyncState, records: LearnerRecord[]) {
+  for (const record of records) {
+    const key = recordKey(record);
+    const merged = mergeRecord(outbox[key]?.data, record);
+    if (isSameData(merged, outbox[key])) continue;
+    outbox[key] = merged;
+    delete refused[key];
+  }
+}
 
 export const syncSlice = createSlice({
   name: "sync",
@@ -41,15 +52,10 @@ export const syncSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(accountOpened, (state, { payload }) => {
-        state.outbox = payload.rows.outbox;
-      })
-      .addCase(recordsChanged, (state, { payload }) => {
-        for (const record of payload) {
-          state.outbox[recordKey(record)] = record;
-          delete state.refused[recordKey(record)];
-        }
-      }),
+      .addCase(recordsChanged, (state, { payload }) => enqueue(state, payload))
+      .addMatcher(bringsRows, (state, { payload: { rows } }) =>
+        enqueue(state, Object.values(rows.outbox)),
+      ),
 });
 
 export const { changesConfirmed, changeRefused, refusalsCleared } = syncSlice.actions;

@@ -5,7 +5,7 @@ import { saveOrWarn } from "@/state/device/thunks";
 import { accountThunk } from "@/state/thunk";
 
 import { recordAttempt, requestScore, settleTake } from "./scoring";
-import { lateScoreArrived } from "./slice";
+import { lateScoreArrived, takeSettled } from "./slice";
 
 /** Null for a final refusal, such as a line that was since removed. */
 function unlessTemporary(error: unknown): null {
@@ -35,6 +35,15 @@ const scoreLate = (take: PendingTake) =>
     await dispatch(settleTake(take));
   });
 
+/** A browser's tabs come online together, and each has the same queue. */
+const scoreOnce = (take: PendingTake) =>
+  accountThunk(({ dispatch, local, services }) =>
+    services.windows.inTurn(take.audio_path, async () => {
+      if (await local.tables.has("pendingTakes", take.id)) await dispatch(scoreLate(take));
+      else dispatch(takeSettled(take.id));
+    }),
+  );
+
 /** One take that the scorer keeps failing on must not block the rest; several mean an outage. */
 const FAILURES_A_ROUND = 3;
 
@@ -44,7 +53,7 @@ export const scorePendingTakes = () =>
     const takes = Object.values(getState().takes.pending);
     const errors: unknown[] = [];
     for (const take of takes.sort((a, b) => Number(!!a.range) - Number(!!b.range))) {
-      await dispatch(scoreLate(take)).catch((error) => errors.push(error));
+      await dispatch(scoreOnce(take)).catch((error) => errors.push(error));
       if (errors.length === FAILURES_A_ROUND) break;
     }
     if (errors.length > 0) throw errors[0];

@@ -37,8 +37,11 @@ export const discardUnusedTakes = (paths: (string | undefined)[]) =>
 
 /** Removes the takes that were still on screen when the app last stopped. */
 export const discardOldTakes = () =>
-  accountThunk(async ({ dispatch, local }) => {
+  accountThunk(async ({ dispatch, local, services }) => {
     const found = await local.files.list(local.takesFolder);
+    // Another window may be showing one of them.
+    if (!(await services.windows.isAlone())) return;
+    await local.files.remove(local.previewsFolder);
     await dispatch(discardUnusedTakes(found.map(({ path }) => path)));
   });
 

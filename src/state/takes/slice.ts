@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { BestTake, LateScore, PendingTake } from "@/data/local";
-import { accountOpened } from "@/state/events";
+import { bringsRows } from "@/state/events";
 
 /** A step's take stays playable while one of its words is practised alone. */
 type Slot = "step" | "word";
@@ -47,8 +47,11 @@ export const takesSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(accountOpened, (state, { payload: { rows } }) => {
-      state.pending = rows.pendingTakes;
+    builder.addMatcher(bringsRows, (state, { payload: { rows } }) => {
+      // A take has its row already while the drill waits for its score.
+      const isPending = (id: string) => id in state.pending || !(id in state.sent);
+      const pending = Object.entries(rows.pendingTakes).filter(([id]) => isPending(id));
+      state.pending = Object.fromEntries(pending);
       state.best = rows.bestTakes;
       state.late = rows.lateScores;
     }),

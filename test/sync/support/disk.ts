@@ -13,17 +13,18 @@ export type Disk = ReturnType<typeof newDisk>;
 /** Runs one indivisible operation, unless the app is killed just before it. */
 export type Step = <T>(operation: () => T) => Promise<Awaited<T>>;
 
-export function storageOn(disk: Disk, step: Step): KeyValueStore {
+export function storageOn(disk: Disk, step: Step, onSave = () => {}): KeyValueStore {
   const set = (key: string, value: string) => {
     if (!disk.hasRoomFor(key)) throw new Error("database or disk is full");
     disk.keys.set(key, value);
+    onSave();
   };
   return {
     getAllKeys: () => step(() => [...disk.keys.keys()]),
     multiGet: (keys) => step(() => keys.map((key) => [key, disk.keys.get(key) ?? null])),
     // A kill can fall between two keys, as on iOS and the web.
     multiSet: async (pairs) => void (await Promise.all(pairs.map((p) => step(() => set(...p))))),
-    multiRemove: (keys) => step(() => keys.forEach((key) => disk.keys.delete(key))),
+    multiRemove: (keys) => step(() => keys.forEach((key) => disk.keys.delete(key) && onSave())),
   };
 }
 

@@ -17,6 +17,7 @@ import type { AppThunk } from "@/state/thunk";
 
 import { filesOn, newDisk, storageOn, type Step } from "./disk";
 import { backendOver, mediaStoreOver, type Travel } from "./network";
+import { newBrowser, newRun } from "./windows";
 import { LATENCY_MS, type World } from "./world";
 
 export const never = () => new Promise<never>(() => {});
@@ -40,7 +41,8 @@ export class Phone {
 
   private client: Backend;
   private connection: Connection = "wifi";
-  private run = { isAlive: false, travelling: 0, onConnection: (_to: Connection) => {} };
+  private browser = newBrowser();
+  private run = { ...newRun(), isAlive: false };
 
   constructor(private world: World) {
     this.client = world.server.connect();
@@ -56,6 +58,7 @@ export class Phone {
 
   kill() {
     this.run.isAlive = false;
+    this.run.end();
     this.fuse = Infinity;
     this.store?.dispatch((_d, _s, { session }) =>
       session.account?.workers.forEach((w) => w.stop()),
@@ -64,10 +67,19 @@ export class Phone {
 
   async launch() {
     this.kill();
-    this.run = { isAlive: true, travelling: 0, onConnection: () => {} };
+    this.run = newRun();
     this.services = this.servicesFor(this.run);
     this.store = createStore(this.services);
     await this.do(startApp());
+  }
+
+  /** Starts the app once more on the same disk and sign-in, as a browser's second tab does. */
+  async newTab() {
+    const { world, disk, browser, client, connection } = this;
+    const tab = Object.assign(new Phone(world), { disk, browser, client, connection });
+    await tab.launch();
+    await world.wait(1_000);
+    return tab;
   }
 
   connect(connection: Connection) {
@@ -81,6 +93,8 @@ export class Phone {
     const result = this.store.dispatch(thunk);
     void Promise.allSettled([result]).then(() => (isOver = true));
     await this.world.until(() => isOver || !this.isAlive);
+    // Other tabs hear of it before a person can turn to them.
+    if (!(await this.services.windows.isAlone())) await this.world.wait(LATENCY_MS);
     return isOver ? result : undefined;
   }
 
@@ -133,7 +147,8 @@ export class Phone {
     const assets = { has: this.isInApp, uri: async (key) => `app:///${key}`, bytes: never };
     return {
       backend: backendOver(travel, this.world, this.client),
-      storage: storageOn(this.disk, step),
+      storage: storageOn(this.disk, step, () => this.browser.announceSave(run)),
+      windows: this.browser.windowsFor(run),
       files,
       media: createMedia(assets, files, mediaStore),
       mediaStore,
