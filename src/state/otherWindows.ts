@@ -2,7 +2,7 @@ import { createWorker } from "@/services/worker";
 import { deviceTables } from "@/storage/deviceStorage";
 
 import { deviceLoaded, rowsReloaded } from "./events";
-import { MID_LINE_MS } from "./sync/outbox";
+import { UNHURRIED_MS } from "./sync/outbox";
 import { accountTask, type AppThunk } from "./thunk";
 
 const reloadAccount = () =>
@@ -11,7 +11,7 @@ const reloadAccount = () =>
     dispatch(rowsReloaded({ rows }));
     local.outbox.note(rows.outbox);
     // In case the other window closes before it has sent its changes.
-    wake("outbox", MID_LINE_MS);
+    wake("outbox", UNHURRIED_MS);
   });
 
 /** Takes in what a browser's other tabs save, so that this one never acts on an outdated row. */

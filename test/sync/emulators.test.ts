@@ -8,6 +8,7 @@ import { setLogLevel } from "firebase/firestore/lite";
 
 import { learnerRecordSchema } from "@/data/records";
 import { review } from "@/rules/cardSchedule";
+import { newUser } from "@/rules/learner";
 import { createBackend } from "@/services/firebase/backend";
 import { choosePlacement } from "@/state/learner/thunks";
 import { deleteAccount } from "@/state/session/deletion";
@@ -60,6 +61,44 @@ test("a change sent twice is written once", async () => {
   assert.deepEqual(records, [change]);
   await remote.push([change]);
   assert.deepEqual(await remote.changes("cards", cursor), { records: [], cursor: undefined });
+});
+
+test("a write that commits after one that was asked for later is still fetched", async () => {
+  const client = await newClient();
+  const { uid } = client;
+  const remote = createBackend(client).remoteFor(uid);
+  const push = (id: string) => remote.push([{ kind: "cards", id, data: cardOf(uid, id) }]);
+  await remote.push([{ kind: "users", id: uid, data: newUser(client, new Date().toISOString()) }]);
+  await push("slow");
+
+  // The transaction's lock holds one write back between its request and its commit.
+  const { pushes, first } = await admin.db.runTransaction(async (transaction) => {
+    await transaction.get(admin.db.doc(`users/${uid}/cards/slow`));
+    const both = [push("slow"), setTimeout(300).then(() => push("quick"))];
+    await Promise.race([both[1], setTimeout(1_000)]);
+    return { pushes: both, first: await remote.changes("cards", undefined) };
+  });
+  const written = (await Promise.all(pushes)).flat();
+
+  const fetched = [...first.records, ...(await remote.changes("cards", first.cursor)).records];
+  assert.deepEqual(
+    written.map(({ id }) => fetched.findLast((record) => record.id === id)),
+    written,
+  );
+});
+
+test("a write that others keep overtaking is a passing failure", async (t) => {
+  const client = await newClient();
+  const card = cardOf(client.uid, "card");
+  const { fetch } = globalThis;
+  let reps = 0;
+  t.mock.method(globalThis, "fetch", async (url, options) => {
+    const rival = { ...card, reps: reps++, reviewed_at: new Date(0).toISOString() };
+    if (url.includes(":commit")) await admin.db.doc(`users/${client.uid}/cards/card`).set(rival);
+    return fetch(url, options);
+  });
+  const remote = createBackend(client).remoteFor(client.uid);
+  await assert.rejects(remote.push([{ kind: "cards", id: "card", data: card }]), { kind: "busy" });
 });
 
 test("records that share one server time all arrive, over several pages", async () => {

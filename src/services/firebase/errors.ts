@@ -15,7 +15,11 @@ const FAILURES: Record<string, FailureKind> = {
   "resource-exhausted": "busy",
   "too-many-requests": "busy",
   "internal-error": "busy",
+  // A transaction that another write has overtaken at each of its attempts.
   aborted: "busy",
+  "already-exists": "busy",
+  "failed-precondition": "busy",
+  "functions/failed-precondition": "refused",
   unauthenticated: "signed_out",
   "user-token-expired": "signed_out",
   "user-disabled": "signed_out",
@@ -49,7 +53,7 @@ function failureOf(error: unknown): Failure {
   if (error instanceof Failure) return error;
   // A reply cut short, or a Wi-Fi portal's page in its place, fails outside the SDK's own errors.
   if (!(error instanceof FirebaseError)) return new Failure("offline", error);
-  return new Failure(FAILURES[codeOf(error)] ?? "refused", error);
+  return new Failure(FAILURES[error.code] ?? FAILURES[codeOf(error)] ?? "refused", error);
 }
 
 /** Firestore Lite sets no deadline of its own. This is the one that callable functions have. */

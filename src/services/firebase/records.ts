@@ -9,6 +9,7 @@ import {
   serverTimestamp,
   startAfter,
   Timestamp,
+  type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
   type QueryDocumentSnapshot,
@@ -18,6 +19,7 @@ import {
 import { Failure } from "@/data/failure";
 import {
   cursorSchema,
+  FOLLOWED_KINDS,
   learnerRecordSchema,
   type Cursor,
   type FollowedKind,
@@ -37,27 +39,44 @@ const TRANSACTION_ATTEMPTS = 3;
 const parse = (kind: RecordKind, snapshot: DocumentSnapshot) =>
   learnerRecordSchema.safeParse({ kind, id: snapshot.id, data: snapshot.data() });
 
-/** Merges on the way in, so a change that arrives twice is written once. */
+function storedRecord(kind: RecordKind, snapshot: DocumentSnapshot) {
+  const stored = snapshot.exists() ? parse(kind, snapshot) : undefined;
+  // It has a later release's format, which this one must not write over.
+  if (stored?.error) throw new Failure("refused", stored.error);
+  return stored?.data;
+}
+
+const isFollowed = ({ kind }: LearnerRecord) => FOLLOWED_KINDS.some((each) => each === kind);
+
+/**
+ * Merges on the way in, so a change that arrives twice is written once.
+ *
+ * `synced_at` is the time of the request, not of the commit, so a slow write could appear behind
+ * a cursor that has moved on. Each write to a followed collection therefore reads and stamps the
+ * User too: of two that overlap, Firestore fails one, which is sent again with a later time.
+ */
 export async function pushRecords(firestore: Firestore, uid: string, records: LearnerRecord[]) {
   const user = doc(firestore, "users", uid);
-
-  async function mergeWithStored(transaction: Transaction, record: LearnerRecord) {
-    const ref = record.kind === "users" ? user : doc(user, record.kind, record.id);
-    const snapshot = await transaction.get(ref);
-    const stored = snapshot.exists() ? parse(record.kind, snapshot) : undefined;
-    // It has a later release's format, which this one must not write over.
-    if (stored?.error) throw new Failure("refused", stored.error);
-    const merged = mergeRecord(stored?.data.data, record);
-    return { ref, merged, isNews: !isSameData(merged, stored?.data) };
-  }
+  const refs = records.map(({ kind, id }) => (kind === "users" ? user : doc(user, kind, id)));
+  if (records.some(isFollowed) && !refs.includes(user)) refs.push(user);
 
   async function write(transaction: Transaction) {
-    const results = await Promise.all(records.map((each) => mergeWithStored(transaction, each)));
-    for (const { ref, merged } of results.filter(({ isNews }) => isNews)) {
+    const snapshots = await Promise.all(refs.map((ref) => transaction.get(ref)));
+    const hasUser = snapshots[refs.indexOf(user)]?.exists();
+    const writes = new Map<DocumentReference, object>();
+    const results = records.map((record, index) => {
+      const stored = storedRecord(record.kind, snapshots[index]!);
+      const merged = mergeRecord(stored?.data, record);
+      if (isSameData(merged, stored)) return merged;
+      writes.set(refs[index]!, merged.data);
+      if (isFollowed(record) && hasUser && !writes.has(user)) writes.set(user, {});
+      return merged;
+    });
+    for (const [ref, data] of writes) {
       // Merging leaves the server's own `role` in place.
-      transaction.set(ref, { ...merged.data, synced_at: serverTimestamp() }, { merge: true });
+      transaction.set(ref, { ...data, synced_at: serverTimestamp() }, { merge: true });
     }
-    return results.map(({ merged }) => merged);
+    return results;
   }
 
   return runTransaction(firestore, write, { maxAttempts: TRANSACTION_ATTEMPTS });
