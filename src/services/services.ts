@@ -18,6 +18,8 @@ import { createMedia, type Media } from "./media";
 import { appAssets } from "./media/appAssets";
 import type { MediaStore } from "./mediaStore";
 import { surroundings, type Surroundings } from "./surroundings";
+import { createWindows } from "./windows";
+import type { Windows } from "./windows/windows";
 
 /** What an entry point hands to the app. */
 export type AppSetup = {
@@ -37,6 +39,7 @@ export type Services = {
   mediaStore?: MediaStore;
   billing?: Billing;
   surroundings: Surroundings;
+  windows: Windows;
   newId: () => string;
 };
 
@@ -57,6 +60,7 @@ export function createServices(setup: AppSetup): Services {
     mediaStore,
     billing,
     surroundings,
+    windows: createWindows(),
     newId: () => uuid({ random: getRandomBytes(16) }),
   };
 }

@@ -66,6 +66,10 @@ const heldUnit = (id: string) =>
     return shown() ?? (saved && dispatch(show(saved)));
   });
 
+/** Puts the device's copy of a unit in the store, if it has one. */
+export const recallUnit = (id: string) =>
+  accountTask(async ({ dispatch }) => void (await dispatch(heldUnit(id))));
+
 /** Masters lines that one device drilled and another exercised. */
 export const settleMergedLines = () =>
   accountThunk(async ({ dispatch, getState }) => {
