@@ -254,6 +254,8 @@ lines:
           - Hello, this is Ana.
           - Hello, it's Ana.
           - Hey, my name is Ana.
+          - Hey, this is Ana.
+          - Hey, it's Ana.
         why: >-
           Para presentarte basta con **I'm** y tu nombre, sin *a*.
 

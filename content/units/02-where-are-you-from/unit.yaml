@@ -191,6 +191,8 @@ lines:
           - Please repeat that.
           - Say it once more, please.
           - Please say it once more.
+          - Say that once more, please.
+          - Please say that once more.
         why: >-
           El «lo» de «dilo» es una palabra aparte: **say it**. Después va **again**.
       - type: voice_identify
@@ -532,5 +534,8 @@ lines:
           - You're from here, correct?
           - You're from around here, right?
           - You're from here, no?
+          - You come from here, right?
+          - You're from around here, aren't you?
+          - You're from here, is that right?
         why: >-
           Primero afirmas, **you're from here**, y luego pides que te lo confirmen con **right?**

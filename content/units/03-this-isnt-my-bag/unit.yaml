@@ -75,6 +75,11 @@ lines:
           - Are you good?
           - You okay?
           - You OK?
+          - Are you doing okay?
+          - Are you feeling okay?
+          - Are you feeling well?
+          - Do you feel okay?
+          - You all right?
         why: >-
           Es una pregunta, así que **are** va delante de **you**.
 
@@ -352,6 +357,7 @@ lines:
           - What's your number?
           - What's your cellphone number?
           - What's your mobile number?
+          - What's your mobile phone number?
         why: >-
           Empieza igual que *What's your name?* y termina con **phone number**.
 

@@ -240,6 +240,7 @@ lines:
         also:
           - Do you need some money?
           - Do you need any money?
+          - Do you need cash?
         why: >-
           **Need** pregunta igual que *have*: con **do you** delante.
 
@@ -337,6 +338,10 @@ lines:
           - What time does class start?
           - When does the class start?
           - When does class start?
+          - At what time does the class start?
+          - At what time does class start?
+          - What time does the class begin?
+          - What time does class begin?
         why: >-
           Empieza con **what time** y sigue con **is**.
 
@@ -445,6 +450,8 @@ lines:
           - We'll meet at five o'clock.
           - We'll see each other at five.
           - We'll see each other at five o'clock.
+          - I'll meet you at five.
+          - Meet you at five.
         why: >-
           «Nos vemos» es **see you**, y la hora lleva **at**.
 

@@ -172,6 +172,7 @@ lines:
           - Would you like a little bit of coffee?
           - Would you like any coffee?
           - Want some coffee?
+          - You want some coffee?
         why: >-
           «Un poco de» cabe en una palabra: **some**.
 

@@ -121,6 +121,7 @@ lines:
           - Could you phone now?
           - Could you phone right now?
           - Now can you call?
+          - Are you able to call now?
         why: >-
           Primero **can**, luego **you** y después el verbo, sin nada más.
 

@@ -129,6 +129,8 @@ lines:
           - There aren't chairs.
           - There are not any chairs.
           - There are not chairs.
+          - There are no seats.
+          - There aren't any seats.
         why: >-
           Son varias, así que va **there are**. Después, **no** y la cosa.
 
@@ -165,6 +167,7 @@ lines:
           - There's one problem.
           - There is a problem.
           - There is one problem.
+          - There's an issue.
         why: >-
           Es una sola cosa, así que va **there's**.
       - type: vocabulary

@@ -200,6 +200,7 @@ lines:
           - I'm printing signs.
           - I'm printing some signs.
           - I'm printing flyers.
+          - I'm printing some flyers.
         why: >-
           Hacen falta las dos piezas: **I'm** y **printing**.
 
@@ -370,6 +371,7 @@ lines:
         also:
           - Are you at work?
           - Are you working now?
+          - Are you working right now?
         why: >-
           **Are** va primero, y el verbo lleva **-ing**.
 

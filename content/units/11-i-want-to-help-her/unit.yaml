@@ -370,6 +370,8 @@ lines:
           - I read when I have some time.
           - I read whenever I have time.
           - I read when I have free time.
+          - Whenever I have time, I read.
+          - When I have free time, I read.
         why: >-
           Cada parte necesita su **I**: **I read**, **I have**.
 

@@ -167,6 +167,7 @@ lines:
           - I believe she's tired.
           - I believe that she's tired.
           - I guess she's tired.
+          - I guess that she's tired.
         why: >-
           Después de **I think** va una frase completa: **she's tired**.
 

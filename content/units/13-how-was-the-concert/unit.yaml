@@ -62,6 +62,8 @@ lines:
         also:
           - How did your day go?
           - How has your day been?
+          - How'd your day go?
+          - How's your day been?
         why: >-
           **How was** y, después, aquello por lo que preguntas: **your day**.
 

@@ -136,6 +136,12 @@ lines:
           - I'll go to work tomorrow.
           - I go to work tomorrow.
           - I'll be working tomorrow.
+          - Tomorrow I'm gonna work.
+          - Tomorrow I'm going to go to work.
+          - Tomorrow I'll go to work.
+          - Tomorrow I go to work.
+          - Tomorrow I'll be working.
+          - I'm going to be working tomorrow.
         why: >-
           «Voy a» es **I'm going to**, y después va el verbo sin cambios.
 
@@ -265,6 +271,8 @@ lines:
           - The food here is better.
           - Food is better here.
           - The food's better here.
+          - Food here is better.
+          - Here food is better.
         why: >-
           «Mejor» es **better**, sin **more** delante.
 
@@ -397,6 +405,8 @@ lines:
           - A cab is quicker.
           - A taxi's faster.
           - Taxis are faster.
+          - Taxis are quicker.
+          - Cabs are faster.
         why: >-
           **Fast** es una palabra corta, así que añade **-er**.
 

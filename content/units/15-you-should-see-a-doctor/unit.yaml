@@ -106,6 +106,7 @@ lines:
           - His head is hurting.
           - He's got a headache.
           - He has got a headache.
+          - His head is aching.
         why: >-
           Con **he** se usa **has**, y **headache** lleva **a** delante.
 
@@ -213,6 +214,7 @@ lines:
           - We should get home.
           - We ought to go home.
           - We should leave for home.
+          - We should be going home.
         why: >-
           No va **to** ni después de **should** ni antes de **home**.
 
