@@ -20,7 +20,7 @@ export const FORMAT_NAMES: Record<FileKind, string> = {
 export type PickedFile = {
   bytes: Uint8Array<ArrayBuffer>;
   extension: string;
-  /** Only for a video. */
+  /** Only for a video that states it. */
   durationMs: number | null;
 };
 
@@ -34,7 +34,8 @@ export async function pickFile(kind: FileKind): Promise<PickedFile | null> {
     const bytes = new Uint8Array(await file.arrayBuffer());
     const extension = extensionOf(kind, bytes);
     const durationMs = kind === "video" ? await videoDurationMs(asset.uri) : null;
-    return { bytes, extension, durationMs };
+    // A video that was recorded as a stream may call itself endless.
+    return { bytes, extension, durationMs: Number.isFinite(durationMs) ? durationMs : null };
   } finally {
     discardPicked(asset);
   }

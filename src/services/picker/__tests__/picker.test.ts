@@ -68,6 +68,12 @@ describe("choosing a file on a phone", () => {
     expect(player.release).toHaveBeenCalled();
   });
 
+  it("gives no length for an endless video, which no draft could hold", async () => {
+    choose(QUICKTIME);
+    playerThatReports("sourceLoad", { duration: Infinity });
+    expect(await pickFile("video")).toMatchObject({ durationMs: null });
+  });
+
   it("refuses a video that the phone cannot play", async () => {
     choose(QUICKTIME);
     const player = playerThatReports("statusChange", { status: "error" });
