@@ -22,9 +22,9 @@ const forgetful: KeyValueStore = {
 
 /** The course up to the draft, which stands last and needs no purchase. */
 function catalogEndingIn(unit: Unit, catalog: Catalog): Catalog {
+  const place = catalog.units.findIndex(({ id }) => id === unit.id);
   const summary = { ...summaryOf(unit), is_free: true };
-  const earlier = catalog.units.filter(({ id, order }) => id !== unit.id && order < unit.order);
-  return { ...catalog, units: [...earlier, summary] };
+  return { ...catalog, units: [...catalog.units.slice(0, place), summary] };
 }
 
 /**
