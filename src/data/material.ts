@@ -28,6 +28,8 @@ export const MATERIAL_SCHEMAS: { [K in Kind]: z.ZodType<Material[K]> } = {
 export const conflictSchema = z.object({
   path: z.array(z.string()),
   theirs: z.record(z.string(), z.unknown()),
+  /** Those of their text, where that is a line's English. */
+  words: draftLineSchema.shape.words.optional(),
 });
 export type Conflict = z.infer<typeof conflictSchema>;
 

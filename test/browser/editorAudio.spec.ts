@@ -55,6 +55,26 @@ test("the booth replaces the coach in lines, chunks and words, and warns of a wr
   }).toPass({ timeout: 20_000 });
 });
 
+test("offline, the booth counts a kept take and goes on from the next line", async ({
+  page,
+  context,
+  editor,
+}) => {
+  const draft = await seedDraft(editor);
+  await openDraft(page, editor, draft);
+  await button(page, /^Cabina/).click();
+  await context.setOffline(true);
+  await button(page, /^Coach Elena/).click();
+  await say(page, voiceOf(draft.lines[0]));
+  await expect(text(page, /^No pudimos compararla/)).toBeVisible();
+  await button(page, "Usar esta grabación").click();
+  await expect(heading(page, draft.lines[1].text_en)).toBeVisible();
+  await button(page, "Cerrar").click();
+
+  await button(page, "Coach Elena Grabadas: 1 de 2").click();
+  await expect(heading(page, draft.lines[1].text_en)).toBeVisible();
+});
+
 test("a reworded line gets new word times from the audio that it has", async ({ page, editor }) => {
   const draft = await seedDraft(editor);
   await openDraft(page, editor, draft);

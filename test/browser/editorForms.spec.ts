@@ -64,13 +64,19 @@ test("exercises, words, relations and the order of lines can be edited", async (
   await button(page, /^Personajes /).click();
   await button(page, /^Ana /).click();
   await field(page, "Lo que se descubre").pressSequentially("Dibuja.\nNo come.");
-  await field(page, "Qué es Ben para Ana").fill("Vecino");
+  await field(page, "Qué es Ben para Ana").fill("Vecino ");
   await goBack(page);
   await goBack(page);
 
   await button(page, /^I'm a student/).click();
   await button(page, /^Palabras/).click();
   await field(page, "Significado de student").fill("alumno");
+  await button(page, "Más sobre student").click();
+  await field(page, "Fonética (AFI)").fill("/ˈstudənt/");
+  await button(page, "Listo").click();
+  await field(page, "Traducción").fill("Soy\nestu\u00addiante.\n");
+  await page.keyboard.press("Control+Home");
+  await page.keyboard.type("Pues  yo: ");
   await field(page, "Texto en inglés").fill("I'm a stud");
   await field(page, "Texto en inglés").pressSequentially("ent!");
   await button(page, /^En escena/).click();
@@ -105,7 +111,17 @@ test("exercises, words, relations and the order of lines can be edited", async (
       {
         order: 1,
         mood: "tired",
-        words: [{}, {}, { text: "student", gloss_es: "alumno" }],
+        text_es: "Pues yo: Soy estudiante.",
+        words: [
+          {},
+          {},
+          {
+            text: "student",
+            gloss_es: "alumno",
+            phonetic: "ˈstudənt",
+            audio_url: expect.any(String),
+          },
+        ],
         exercises: [
           {
             type: "grammar",

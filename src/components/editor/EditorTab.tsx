@@ -1,25 +1,23 @@
-import { lazy, Suspense } from "react";
-
-import { Loading, Screen, TopBar } from "@/components/ui";
+import { useLoaded } from "@/hooks/useLoaded";
 import { Theme } from "@/theme";
+
+import { NotLoaded } from "./frame/NotLoaded";
 
 /** The editor has the third story's colours. */
 export const EDITOR_STORY_ORDER = 3;
 
-// Learners never open it, so its code is loaded on the first visit.
-const EditorStack = lazy(() => import("./EditorStack"));
+/** Learners never open it, so a browser fetches its code on the first visit. */
+const loadEditor = () => import("./EditorStack");
 
 export function EditorTab() {
-  const waiting = (
-    <Screen inTabs header={<TopBar />}>
-      <Loading />
-    </Screen>
-  );
+  const { value: editor, failure, retry } = useLoaded(loadEditor);
   return (
     <Theme storyOrder={EDITOR_STORY_ORDER}>
-      <Suspense fallback={waiting}>
-        <EditorStack />
-      </Suspense>
+      {editor ? (
+        <editor.default />
+      ) : (
+        <NotLoaded failure={failure ? "offline" : null} onRetry={retry} />
+      )}
     </Theme>
   );
 }

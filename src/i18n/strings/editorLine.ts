@@ -18,6 +18,10 @@ export const editorLine = {
     without: {
       coach: ["Di la línea despacio y con claridad.", "Say the line slowly and clearly."],
       character: ["Si no la agregas, suena el audio del coach.", "Without it, the coach is heard."],
+      anyVoice: [
+        "Agrégala para que se pueda actuar la escena.",
+        "Add it, so the scene can be performed.",
+      ],
       part: [
         "Si no lo agregas, se recorta del audio del coach.",
         "Without it, it's cut from the coach's audio.",

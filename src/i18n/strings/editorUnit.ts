@@ -8,6 +8,7 @@ export const editorUnit = {
       "Escribe la conversación línea por línea. Hacen falta al menos dos personajes.",
       "Write the conversation line by line. It takes at least two characters.",
     ],
+    full: ["Una unidad tiene hasta {{max}} líneas.", "A unit holds up to {{max}} lines."],
     delete: ["Eliminar unidad", "Delete unit"],
     deleteQuestion: ["¿Eliminar esta unidad?", "Delete this unit?"],
     deleteWarning: [
@@ -32,8 +33,10 @@ export const editorUnit = {
     ready: ["Lista", "Ready"],
     no_text: ["Falta el texto", "Needs its text"],
     no_speaker: ["Falta quién habla", "Needs a speaker"],
+    unnamed_speaker: ["Falta el nombre del personaje", "Its speaker needs a name"],
     no_translation: ["Falta la traducción", "Needs a translation"],
     no_coach_audio: ["Falta el audio", "Needs audio"],
+    no_perform_audio: ["Falta la voz del personaje", "Needs the character's voice"],
     chunk_not_in_line: ["Falta ajustar las partes", "Its chunks no longer fit"],
     exercise: ["Falta terminar un ejercicio", "An exercise is unfinished"],
     other: ["Hay algo que corregir", "Something needs fixing"],

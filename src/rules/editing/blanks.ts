@@ -10,6 +10,9 @@ import { dictationFor } from "./lineText";
 
 export type Ownership = Pick<Draft, "id" | "owner_id">;
 
+/** A finished line takes about 7 KB, and its draft must fit Firestore's 1 MiB. */
+export const MAX_LINES = 100;
+
 const MOST_WRONG_CHOICES = 3;
 
 const nextOrder = (records: { order: number }[]) =>
@@ -117,7 +120,7 @@ export function newExercise(
   const blank = blankExercise(id, line.id, type);
   switch (type) {
     case "dictation":
-      return { ...blank, answer: dictationFor(line) ?? "" };
+      return { ...blank, answer: dictationFor(line) };
     case "translation":
       return { ...blank, prompt: line.text_es, answer: line.text_en };
     case "voice_identify": {

@@ -1,7 +1,9 @@
+import type { DraftLine, Exercise } from "@/data/line";
 import type { Conflict } from "@/data/material";
 
 import { isSameData } from "../merge";
 
+import { hasProposedChunks, isProposedDictation, withText } from "./lineText";
 import { authored, isFields, isKeyedList, keyed, pick, type Fields } from "./shape";
 
 /** The record and its parts along a path, outermost first. Null if one of them is gone. */
@@ -26,11 +28,31 @@ export const stillOpen = (record: Fields, conflicts: Conflict[]): Conflict[] =>
       !isSameData(authored(mySide(record, conflict)), authored(conflict.theirs)),
   );
 
-export function withTheirs<T extends Fields>(record: T, { path, theirs }: Conflict): T {
+/** Where two windows word a line differently, a pick of its text settles all that follows it. */
+export const worthAsking = (conflicts: Conflict[], merged: Fields, theirs: Fields): Conflict[] =>
+  conflicts.flatMap((conflict) => {
+    const holdersIn = (record: Fields) =>
+      holdersOf(record, conflict.path) as [Fields, DraftLine?, Exercise?];
+    const [, line, exercise] = holdersIn(theirs);
+    if (!line || line.text_en === holdersIn(merged)[1]?.text_en) return conflict;
+    if ("text_en" in conflict.theirs) return { ...conflict, words: line.words };
+    const isProposal =
+      ("chunks" in conflict.theirs && hasProposedChunks(line)) ||
+      ("answer" in conflict.theirs && exercise && isProposedDictation(exercise, line));
+    return isProposal ? [] : conflict;
+  });
+
+function withFieldsOf(holder: Fields, { theirs, words }: Conflict): Fields {
+  if (typeof theirs.text_en !== "string") return { ...holder, ...theirs };
+  return withText(holder as DraftLine, theirs.text_en, [], words);
+}
+
+export function withTheirs<T extends Fields>(record: T, conflict: Conflict): T {
+  const { path } = conflict;
   const [name, key, ...deeper] = path;
-  if (name === undefined) return { ...record, ...theirs };
+  if (name === undefined) return withFieldsOf(record, conflict) as T;
   const within = (value: unknown, rest: string[]) =>
-    isFields(value) ? withTheirs(value, { path: rest, theirs }) : value;
+    isFields(value) ? withTheirs(value, { ...conflict, path: rest }) : value;
   const changed = isKeyedList(name)
     ? [...keyed(name, record[name])].map(([own, item]) =>
         own === key ? within(item, deeper) : item,

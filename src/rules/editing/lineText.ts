@@ -5,15 +5,8 @@ import { textHash } from "../textHash";
 import { wordKey, writtenWords, type WrittenWord } from "../writtenWords";
 
 import { blankExercise } from "./exercises";
+import { changed } from "./lists";
 import { proposedChunks, proposedDictation } from "./proposals";
-
-/** Takes out what a word processor adds and the eye cannot see. Its quotes and dashes stay. */
-const plainText = (text: string): string =>
-  text
-    .replace(/\p{Cf}/gu, "")
-    .replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize("NFKC"))
-    .replace(/[\r\n]+|\s/g, " ")
-    .normalize("NFC");
 
 /** A capital anywhere but at the start of a sentence, and not on "I". */
 const looksLikeName = ({ text, start }: WrittenWord, line: string) =>
@@ -44,33 +37,52 @@ export function wordsOfLine(line: DraftLine, courseWords: Word[]): Word[] {
   });
 }
 
-export const dictationFor = ({ text_en, words }: DraftLine): string | null =>
+/** Empty if the line has nothing fit to dictate. */
+export const dictationFor = ({ text_en, words }: DraftLine): string =>
   proposedDictation(
     text_en,
     words.flatMap((word) => (word.is_name ? word.text : [])),
   );
 
-function exercisesFollowing(before: DraftLine, after: DraftLine): Exercise[] {
-  const [was, answer] = [dictationFor(before), dictationFor(after)];
-  if (was === null && answer !== null && before.exercises.length === 0) {
-    return [{ ...blankExercise(`${after.id}_dictation`, after.id, "dictation"), answer }];
-  }
-  return before.exercises.flatMap((exercise) => {
-    const isProposal =
-      exercise.type === "dictation" && exercise.answer === was && exercise.audio_url === null;
-    if (!isProposal) return exercise;
-    return answer === null ? [] : { ...exercise, answer };
-  });
+export const hasProposedChunks = (line: DraftLine): boolean =>
+  isSameData(line.chunks, proposedChunks(line.text_en));
+
+export const isProposedDictation = ({ type, answer, audio_url }: Exercise, line: DraftLine) =>
+  type === "dictation" && audio_url === null && answer === dictationFor(line);
+
+function proposedExercises(line: DraftLine): Exercise[] {
+  const answer = dictationFor(line);
+  return answer ? [{ ...blankExercise(`${line.id}_dictation`, line.id, "dictation"), answer }] : [];
 }
 
-/** A line with new English. Its chunks and dictation follow until the editor changes them. */
-export function withText(line: DraftLine, typed: string, courseWords: Word[]): DraftLine {
-  const reworded = { ...line, text_en: plainText(typed) };
-  const after = { ...reworded, words: wordsOfLine(reworded, courseWords) };
-  const hasOwnChunks = !isSameData(line.chunks, proposedChunks(line.text_en));
-  return {
-    ...after,
-    chunks: hasOwnChunks ? line.chunks : proposedChunks(after.text_en),
-    exercises: exercisesFollowing(line, after),
-  };
+/** Once the editor has worked on the exercises, none comes or goes by itself. */
+function withExercisesFollowing(before: DraftLine, after: DraftLine): DraftLine {
+  const exercises = isSameData(before.exercises, proposedExercises(before))
+    ? proposedExercises(after)
+    : before.exercises.map((each) =>
+        isProposedDictation(each, before) ? { ...each, answer: dictationFor(after) } : each,
+      );
+  return { ...after, exercises };
 }
+
+/**
+ * A line with new English. Its chunks and dictation follow until the editor changes them.
+ * `earlierWords` are those that it had when the typing began: one that reappears comes back whole.
+ */
+export function withText(
+  line: DraftLine,
+  text_en: string,
+  courseWords: Word[],
+  earlierWords: Word[] = [],
+): DraftLine {
+  const dropped = earlierWords.filter(({ id }) => !line.words.some((word) => word.id === id));
+  const words = wordsOfLine({ ...line, text_en, words: [...line.words, ...dropped] }, courseWords);
+  const chunks = hasProposedChunks(line) ? proposedChunks(text_en) : line.chunks;
+  return withExercisesFollowing(line, { ...line, text_en, words, chunks });
+}
+
+export const withWord = (line: DraftLine, id: string, fields: Partial<Word>): DraftLine =>
+  withExercisesFollowing(line, {
+    ...line,
+    words: changed(line.words, id, (word) => ({ ...word, ...fields })),
+  });

@@ -1,6 +1,6 @@
 export const changed = <T extends { id: string }>(
   items: T[],
-  id: string | undefined,
+  id: string,
   change: (item: T) => T,
 ): T[] => items.map((item) => (item.id === id ? change(item) : item));
 

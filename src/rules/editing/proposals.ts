@@ -39,13 +39,13 @@ export function proposedChunks(text: string): string[] {
 
 /**
  * The longest stretch that can be written in only one way from hearing it: no punctuation,
- * figure, hyphen, accent or name. Null if the line has none.
+ * figure, hyphen, accent or name. Empty if the line has none.
  */
-export function proposedDictation(text: string, names: string[]): string | null {
+export function proposedDictation(text: string, names: string[]): string {
   const isPlain = (word: string) => /^[a-z'’]+$/i.test(word) && !names.includes(word);
   const longest = phrasesOf(text, isPlain).reduce(
     (best, phrase) => (phrase.length > best.length ? phrase : best),
     [],
   );
-  return longest.length > 0 ? textOf(longest) : null;
+  return textOf(longest);
 }

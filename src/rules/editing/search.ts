@@ -1,8 +1,9 @@
 import type { Draft } from "@/data/unit";
 
 import { wordingOf } from "./derived";
+import { plainText } from "./plainText";
 
-const folded = (text: string) => wordingOf(text).normalize("NFD").replace(/\p{M}/gu, "");
+const folded = (text: string) => wordingOf(plainText(text)).normalize("NFD").replace(/\p{M}/gu, "");
 
 /** Every word must begin one in the unit's number, level, titles or lines. Accents do not count. */
 export function matchesSearch(draft: Draft, search: string): boolean {

@@ -42,6 +42,10 @@ const withoutShippedParts = (line: DraftLine): DraftLine => ({
 export const hasOwnCharacterAudio = (line: DraftLine): boolean =>
   line.character_audio_url !== null && line.character_audio_url !== line.coach_audio_url;
 
+/** The shipped coach's MP3 cannot stand in for the character. */
+export const needsOwnCharacterAudio = (line: DraftLine): boolean =>
+  line.coach_audio_url !== null && line.character_audio_url === null;
+
 /** Whether an editor has given the line this voice, in place of the shipped one or of none. */
 export function isRecorded(line: DraftLine, voice: Voice): boolean {
   const key = line[`${voice}_audio_url`];
@@ -96,6 +100,13 @@ export function characterWith<T extends Character>(character: T, slot: Slot, { k
   if (slot.use === "voice_sample") return { ...character, voice_sample_url: key };
   const portraits = Object.entries({ ...character.mood_photo_urls, [slot.part ?? ""]: key });
   return { ...character, mood_photo_urls: Object.fromEntries(portraits.filter(([, url]) => url)) };
+}
+
+/** False once the chunk, word or exercise that the slot belongs to has left the line. */
+export function hasSlot(line: DraftLine, { use, part }: Slot): boolean {
+  if (part === undefined) return true;
+  if (use === "chunk") return line.chunks.includes(part);
+  return [...line.words, ...line.exercises].some(({ id }) => id === part);
 }
 
 export const isSameSlot = (a: Slot, b: Slot): boolean =>

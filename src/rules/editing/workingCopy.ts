@@ -3,7 +3,7 @@ import type { Draft } from "@/data/unit";
 
 import { isSameData } from "../merge";
 
-import { stillOpen } from "./conflicts";
+import { stillOpen, worthAsking } from "./conflicts";
 import { withDerivedParts } from "./derived";
 import { mergeVersions } from "./threeWay";
 
@@ -49,7 +49,10 @@ function mergeRecords<T extends AnyRecord>({ saved, current }: WorkingCopy<T>, t
     mine: unnumbered(current),
     theirs: unnumbered(theirs),
   });
-  return { merged: settled(merged as T, [current, theirs]), conflicts };
+  return {
+    merged: settled(merged as T, [current, theirs]),
+    conflicts: worthAsking(conflicts, merged, theirs),
+  };
 }
 
 /** This window's unsaved edits, carried over to a newer version of their record. */

@@ -1,6 +1,7 @@
 import { MATERIAL_SCHEMAS, type Address, type Kind, type Material } from "@/data/material";
 import { castIdsOf, withoutCastMember } from "@/rules/editing/cast";
 import { uploadFolderOf } from "@/rules/editing/slots";
+import { selectCatalog } from "@/state/course/selectors";
 import type { RootState } from "@/state/reducer";
 
 import { editorThunk } from "./desk";
@@ -34,9 +35,11 @@ export const selectEndsWithUnit = (state: RootState, unitId: string, id: string)
 
 export const removeFromCast = (unitId: string, id: string) =>
   editorThunk(async ({ dispatch, getState }) => {
-    if (selectEndsWithUnit(getState(), unitId, id)) {
-      await dispatch(deleteRecord({ kind: "characters", id }));
-    }
+    const address = { kind: "characters", id } as const;
+    const endsHere = () => selectEndsWithUnit(getState(), unitId, id);
+    // Another editor may have cast them since the last fetch.
+    if (endsHere() && selectCopy(getState(), address)?.saved) await dispatch(fetchMaterial());
+    if (endsHere()) await dispatch(deleteRecord(address));
     dispatch(editDraft(unitId, (draft) => withoutCastMember(draft, id)));
   });
 
@@ -45,9 +48,11 @@ const deleteFilesOf = (id: string) =>
   editorThunk(async ({ getState, services: { mediaStore } }) => {
     const draft = selectCopy(getState(), { kind: "drafts", id })?.current;
     if (!draft || !mediaStore) return;
+    // Learners may have an earlier photo or voice than the one that is being edited.
+    const published = selectCatalog(getState())?.characters ?? [];
     const inUse = new Set([
       ...draft.lines.flatMap((line) => line.words.map((word) => word.audio_url)),
-      ...selectCharacters(getState()).flatMap((character) => [
+      ...[...selectCharacters(getState()), ...published].flatMap((character) => [
         character.photo_url,
         character.voice_sample_url,
         ...Object.values(character.mood_photo_urls),

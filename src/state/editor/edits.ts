@@ -52,13 +52,12 @@ export const editLine = (
 export const editExercises = (line: DraftLine, change: (exercises: Exercise[]) => Exercise[]) =>
   editLine(line, (now) => ({ ...now, exercises: change(now.exercises) }));
 
-/** `recentWords` come before the course's, so that a word which is typed again keeps its gloss. */
 export const reword =
-  (line: DraftLine, text: string, recentWords: Word[]): AppThunk<void> =>
+  (line: DraftLine, text: string, earlierWords: Word[]): AppThunk<void> =>
   (dispatch, getState) => {
-    const lines = selectDrafts(getState()).flatMap((draft) => draft.lines);
-    const known = [...recentWords, ...lines.flatMap((each) => each.words)];
-    dispatch(editLine(line, (now) => withText(now, text, known)));
+    const lines = [line, ...selectDrafts(getState()).flatMap((draft) => draft.lines)];
+    const courseWords = lines.flatMap((each) => each.words);
+    dispatch(editLine(line, (now) => withText(now, text, courseWords, earlierWords)));
   };
 
 export const settleConflict =

@@ -4,14 +4,15 @@ import { encodeWav } from "@/audio/wav";
 import { Failure, failureKindOf, type FailureKind } from "@/data/failure";
 import type { Timing } from "@/data/line";
 import type { Slot, Upload } from "@/data/material";
-import { characterWith, lineWith, NOTHING, type Filling } from "@/rules/editing/slots";
+import { characterWith, hasSlot, lineWith, NOTHING, type Filling } from "@/rules/editing/slots";
 import { wordSpans } from "@/rules/editing/wordTimes";
 import type { PickedFile } from "@/services/picker";
+import type { RootState } from "@/state/reducer";
 import type { AppThunk } from "@/state/thunk";
 
 import { editorTask, editorThunk } from "./desk";
 import { edit, editLine } from "./edits";
-import { selectDraft, selectUpload, selectUploads } from "./selectors";
+import { selectCopies, selectDraft, selectLine, selectUpload, selectUploads } from "./selectors";
 import { uploadEnded, uploadMoved, uploadQueued, type UploadStage } from "./slice";
 import { mediaFileOf, storeFile } from "./storing";
 import { timeWordsSoon } from "./timing";
@@ -78,6 +79,11 @@ const send = (upload: Upload) =>
     await dispatch(endUpload(upload));
   });
 
+function selectHasSlot(state: RootState, { unit_id, slot }: Upload): boolean {
+  const line = selectLine(state, unit_id, slot.holder_id);
+  return line ? hasSlot(line, slot) : slot.holder_id in selectCopies(state, "characters");
+}
+
 /** Sends the waiting files, of one unit or of all. Rejects if any of them is left. */
 export const sendUploads = (unitId?: string) =>
   editorThunk(async ({ dispatch, getState, shared }) => {
@@ -87,8 +93,14 @@ export const sendUploads = (unitId?: string) =>
       try {
         await shared(upload.id, () => dispatch(send(upload)));
       } catch (error) {
-        failure = failureKindOf(error);
-        dispatch(uploadMoved({ id: upload.id, stage: "waiting", failure }));
+        const kind = failureKindOf(error);
+        // No screen shows such a file, so nobody could cancel it.
+        if (kind !== "offline" && !selectHasSlot(getState(), upload)) {
+          await dispatch(endUpload(upload));
+        } else {
+          failure = kind;
+          dispatch(uploadMoved({ id: upload.id, stage: "waiting", failure }));
+        }
       }
     }
     if (failure) throw new Failure(failure);

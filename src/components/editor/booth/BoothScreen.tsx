@@ -7,8 +7,8 @@ import { Notice, OptionCard, Text } from "@/components/ui";
 import type { DraftLine } from "@/data/line";
 import { COACH_NAMES, type Draft } from "@/data/unit";
 import { wordingOf, type Voice } from "@/rules/editing/derived";
-import { isRecorded } from "@/rules/editing/slots";
-import { selectIsMine } from "@/state/editor/selectors";
+import { isRecorded, isSameSlot } from "@/rules/editing/slots";
+import { selectIsMine, selectUploads } from "@/state/editor/selectors";
 import { useAppSelector, useServices } from "@/state/hooks";
 
 import { useCast } from "../cast/useCast";
@@ -50,6 +50,18 @@ function Booth({ draft }: { draft: Draft }) {
   const [place, setPlace] = useState<{ readerId: string; index: number }>();
   const reader = readers.find(({ id }) => id === place?.readerId);
   const line = place && reader?.lines[place.index];
+  const uploads = useAppSelector(selectUploads);
+
+  /** A take counts from when it is kept, though offline it reaches its line only later. */
+  const isDone = (each: DraftLine, voice: Voice) =>
+    isRecorded(each, voice) ||
+    uploads.some(({ slot }) => isSameSlot(slot, { use: voice, holder_id: each.id }));
+
+  /** At the first line that is left, or from the top once none is. */
+  function begin({ id, voice, lines }: Reader) {
+    const firstLeft = lines.findIndex((each) => !isDone(each, voice));
+    setPlace({ readerId: id, index: Math.max(firstLeft, 0) });
+  }
 
   if (reader && line) {
     return (
@@ -73,16 +85,16 @@ function Booth({ draft }: { draft: Draft }) {
         {t(readers.length > 0 ? "editor.booth.intro" : "editor.booth.empty")}
       </Text>
       {canRecord &&
-        readers.map(({ id, name, person, voice, lines }) => (
+        readers.map((option) => (
           <OptionCard
-            key={id}
-            picture={<Avatar person={person} size={64} />}
-            title={name}
+            key={option.id}
+            picture={<Avatar person={option.person} size={64} />}
+            title={option.name}
             detail={t("editor.booth.recorded", {
-              done: lines.filter((each) => isRecorded(each, voice)).length,
-              total: lines.length,
+              done: option.lines.filter((each) => isDone(each, option.voice)).length,
+              total: option.lines.length,
             })}
-            onPress={() => setPlace({ readerId: id, index: 0 })}
+            onPress={() => begin(option)}
           />
         ))}
     </EditorScreen>

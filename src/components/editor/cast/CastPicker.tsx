@@ -8,7 +8,7 @@ import { editDraft } from "@/state/editor/edits";
 import { selectCharacters } from "@/state/editor/selectors";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 
-import { EdgeToEdge } from "../form/Section";
+import { EdgeToEdge } from "../form/layout";
 import { useEditorNavigation } from "../routes";
 
 import { CharacterRow } from "./CharacterRow";

@@ -8,7 +8,7 @@ import { editDraft } from "@/state/editor/edits";
 import { selectIsMine } from "@/state/editor/selectors";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 
-import { Chevron } from "../form/Section";
+import { Chevron } from "../form/layout";
 import { EditorScreen } from "../frame/EditorScreen";
 import { WithDraft } from "../frame/WithMaterial";
 import { useEditorNavigation, type EditorScreenProps } from "../routes";

@@ -11,7 +11,8 @@ import { useAppDispatch, useAppSelector } from "@/state/hooks";
 
 import { CanEdit, useCanEdit } from "../form/CanEdit";
 import { Field } from "../form/Field";
-import { FormCard, Section } from "../form/Section";
+import { FormCard } from "../form/layout";
+import { Section } from "../form/Section";
 import { useLiveForm } from "../form/useLiveForm";
 import { Conflicts } from "../frame/Conflicts";
 import { EditorScreen } from "../frame/EditorScreen";

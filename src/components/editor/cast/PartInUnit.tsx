@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from "@/state/hooks";
 
 import { DeleteRow } from "../form/DeleteRow";
 import { Field, ListField } from "../form/Field";
-import { FormCard } from "../form/Section";
+import { FormCard } from "../form/layout";
 import { useLiveForm } from "../form/useLiveForm";
 import { useEditorNavigation } from "../routes";
 

@@ -9,7 +9,7 @@ import { selectDrafts, selectStories } from "@/state/editor/selectors";
 import { useAppSelector } from "@/state/hooks";
 
 import { ReorderToggle } from "../form/Reordering";
-import { ListHeading } from "../form/Section";
+import { ListHeading } from "../form/layout";
 import { useSelectorInFront } from "../frame/useSelectorInFront";
 
 import { DraftRow } from "./DraftRow";

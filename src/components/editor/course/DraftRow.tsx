@@ -7,7 +7,7 @@ import { selectCopy, selectIsMine, selectStanding } from "@/state/editor/selecto
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 
 import { MoveButtons } from "../form/Reordering";
-import { Chevron } from "../form/Section";
+import { Chevron } from "../form/layout";
 import { useEditorNavigation } from "../routes";
 
 const BADGES = {

@@ -12,7 +12,7 @@ import { Theme } from "@/theme";
 
 import { DeleteRow } from "../form/DeleteRow";
 import { Field, NumberField } from "../form/Field";
-import { Chevron } from "../form/Section";
+import { Chevron } from "../form/layout";
 import { useLiveForm } from "../form/useLiveForm";
 import { Conflicts } from "../frame/Conflicts";
 import { SaveNotice } from "../frame/Saving";

@@ -7,7 +7,7 @@ import { useAppDispatch } from "@/state/hooks";
 
 import { DeleteRow } from "../form/DeleteRow";
 import { ENGLISH_INPUT, Field, ListField } from "../form/Field";
-import { FormCard } from "../form/Section";
+import { FormCard } from "../form/layout";
 import { EditorScreen } from "../frame/EditorScreen";
 import { WithDraft } from "../frame/WithMaterial";
 import { MediaField } from "../media/MediaField";

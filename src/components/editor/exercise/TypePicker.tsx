@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button, IconBadge, Row, Sheet, type IconName } from "@/components/ui";
 import { EXERCISE_TYPES, type Exercise } from "@/data/line";
 
-import { EdgeToEdge } from "../form/Section";
+import { EdgeToEdge } from "../form/layout";
 
 const ICONS: Record<Exercise["type"], IconName> = {
   dictation: "keyboard",

@@ -6,7 +6,7 @@ import { space } from "@/theme";
 
 import { useCanEdit } from "../form/CanEdit";
 import { Field } from "../form/Field";
-import { ChipRow, FormCard } from "../form/Section";
+import { ChipRow, FormCard } from "../form/layout";
 
 import type { ExerciseForm } from "./useExerciseForm";
 

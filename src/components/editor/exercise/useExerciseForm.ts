@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { DraftLine, Exercise } from "@/data/line";
@@ -26,6 +27,9 @@ export function useExerciseForm({ draft, line, exercise }: ExercisePlace) {
   const dispatch = useAppDispatch();
   const problems = useProblems(draft).filter(({ exercise_id }) => exercise_id === exercise.id);
   const wrong = wrongChoicesOf(exercise);
+  // A form that opens blank is yet to be written, and should not open in red.
+  const [isNew] = useState(exercise.prompt === "" && exercise.answer === "");
+  const faults = problems.filter(({ code }) => !isNew || code === "repeated_choice");
 
   const apply = (edit: Partial<Values>) =>
     dispatch(editExercises(line, (all) => changed(all, exercise.id, (now) => withEdit(now, edit))));
@@ -35,6 +39,6 @@ export function useExerciseForm({ draft, line, exercise }: ExercisePlace) {
     wrong,
     setWrong: (choices: WrongChoice[]) => apply({ wrong: choices }),
     errorOf: (wanted: Fault) =>
-      problems.some(({ code }) => code === wanted) ? t(`editor.exercise.${wanted}`) : undefined,
+      faults.some(({ code }) => code === wanted) ? t(`editor.exercise.${wanted}`) : undefined,
   };
 }

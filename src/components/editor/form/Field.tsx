@@ -1,13 +1,14 @@
 import { useState, type ComponentProps } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import { TextField } from "@/components/ui";
 import { isSameData } from "@/rules/merge";
 import { useColors } from "@/theme";
 
 import { useCanEdit } from "./CanEdit";
+import { ONE_LINE, PARAGRAPHS, PHONETICS, ROWS, WHOLE_NUMBER, type Codec } from "./codecs";
 import { isFieldName } from "./fieldNames";
 
 /** Generous for a lesson, and small enough that a unit stays far within its document's 1 MiB. */
@@ -51,37 +52,36 @@ function Input({ name, label, hint, ...input }: InputProps & { name: string }) {
   );
 }
 
-export function Field<Values extends FieldValues>({ control, ...input }: Props<Values>) {
-  const { value, onChange } = useController({ control, name: input.name }).field;
-  return <Input value={value ?? ""} onChangeText={onChange} {...input} />;
-}
-
-type Codec<Value> = { parse: (text: string) => Value; format: (value: Value) => string };
-
-/** Goes on showing what was typed, such as a new empty row, while it means the stored value. */
+/** Stores what the typing means, and shows it as typed, a last space too, until the field is left. */
 function ParsedField<Values extends FieldValues, Value>(props: Props<Values> & Codec<Value>) {
-  const { control, parse, format, ...input } = props;
+  const { control, parse, format, onBlur, ...input } = props;
   const { value, onChange } = useController({ control, name: input.name }).field;
   const [typed, setTyped] = useState<string>();
-
-  function type(text: string) {
-    setTyped(text);
-    onChange(parse(text));
-  }
-
   const shown = typed !== undefined && isSameData(parse(typed), value) ? typed : format(value);
-  return <Input value={shown} onChangeText={type} {...input} />;
+  return (
+    <Input
+      value={shown}
+      onChangeText={(text) => {
+        setTyped(text);
+        onChange(parse(text));
+      }}
+      onBlur={(event) => {
+        setTyped(undefined);
+        onBlur?.(event);
+      }}
+      {...input}
+    />
+  );
 }
 
-const ROWS: Codec<string[]> = {
-  parse: (text) => text.split("\n").flatMap((row) => row.trim() || []),
-  format: (rows) => rows.join("\n"),
-};
+export function Field<Values extends FieldValues>(props: Props<Values>) {
+  return <ParsedField {...(props.multiline ? PARAGRAPHS : ONE_LINE)} {...props} />;
+}
 
-const WHOLE_NUMBER: Codec<number> = {
-  parse: (text) => Number(/\d+/.exec(text) ?? 1),
-  format: String,
-};
+/** It wraps, but holds no line breaks. */
+export function SentenceField<Values extends FieldValues>(props: Props<Values>) {
+  return <ParsedField multiline style={styles.sentence} {...ONE_LINE} {...props} />;
+}
 
 /** A list of short texts, one to a row. */
 export function ListField<Values extends FieldValues>(props: Props<Values>) {
@@ -91,3 +91,9 @@ export function ListField<Values extends FieldValues>(props: Props<Values>) {
 export function NumberField<Values extends FieldValues>(props: Props<Values>) {
   return <ParsedField inputMode="numeric" maxLength={4} {...WHOLE_NUMBER} {...props} />;
 }
+
+export function PhoneticsField<Values extends FieldValues>(props: Props<Values>) {
+  return <ParsedField autoCapitalize="none" autoCorrect={false} {...PHONETICS} {...props} />;
+}
+
+const styles = StyleSheet.create({ sentence: { minHeight: 72 } });

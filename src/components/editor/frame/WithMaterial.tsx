@@ -1,38 +1,22 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, IconBadge, Loading, Message, Screen, TopBar } from "@/components/ui";
+import { IconBadge, Message, Screen, TopBar } from "@/components/ui";
 import type { Draft } from "@/data/unit";
 import { selectDraft, selectFetchFailure, selectHasMaterial } from "@/state/editor/selectors";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { syncNow } from "@/state/sync/thunks";
 
+import { NotLoaded } from "./NotLoaded";
 import { useSelectorInFront } from "./useSelectorInFront";
 
 /** Holds a screen back until this device has the course's drafts. */
 export function WithMaterial({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hasMaterial = useAppSelector(selectHasMaterial);
   const failure = useAppSelector(selectFetchFailure);
   if (hasMaterial) return children;
-  return (
-    <Screen
-      inTabs
-      header={<TopBar title={t("common.tabs.editor")} />}
-      footer={failure && <Button label={t("common.retry")} onPress={() => dispatch(syncNow())} />}
-    >
-      {failure ? (
-        <Message
-          picture={<IconBadge icon={failure === "offline" ? "wifi" : "cloud"} size={96} />}
-          title={t("editor.notLoaded")}
-          message={t(`common.failure.${failure}`)}
-        />
-      ) : (
-        <Loading heights={[52, 240, 240]} />
-      )}
-    </Screen>
-  );
+  return <NotLoaded failure={failure} onRetry={() => dispatch(syncNow())} />;
 }
 
 type WithDraftProps = { unitId: string; children: (draft: Draft) => ReactNode };

@@ -10,7 +10,8 @@ import { useAppDispatch } from "@/state/hooks";
 
 import { useCanEdit } from "../form/CanEdit";
 import { ENGLISH_INPUT, ListField } from "../form/Field";
-import { ChipRow, Section } from "../form/Section";
+import { ChipRow } from "../form/layout";
+import { Section } from "../form/Section";
 import { MediaField } from "../media/MediaField";
 
 import type { LineForm } from "./useLineForm";

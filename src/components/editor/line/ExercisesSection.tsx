@@ -12,7 +12,8 @@ import { useAppDispatch } from "@/state/hooks";
 import { TypePicker } from "../exercise/TypePicker";
 import { useCanEdit } from "../form/CanEdit";
 import { MoveButtons, ReorderToggle } from "../form/Reordering";
-import { Chevron, ChipRow, EdgeToEdge, Section } from "../form/Section";
+import { Chevron, ChipRow, EdgeToEdge } from "../form/layout";
+import { Section } from "../form/Section";
 import { useEditorNavigation } from "../routes";
 import { useProblems } from "../unit/useProblems";
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button, ListCard } from "@/components/ui";
 import type { DraftLine } from "@/data/line";
 import type { Draft } from "@/data/unit";
+import { MAX_LINES } from "@/rules/editing/blanks";
 import { without } from "@/rules/editing/lists";
 import { addLine } from "@/state/editor/additions";
 import { editDraft } from "@/state/editor/edits";
@@ -12,7 +13,7 @@ import { timeWordsSoon } from "@/state/editor/timing";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 
 import { DeleteRow } from "../form/DeleteRow";
-import { FormCard } from "../form/Section";
+import { FormCard } from "../form/layout";
 import { EditorScreen } from "../frame/EditorScreen";
 import { WithDraft } from "../frame/WithMaterial";
 import { useEditorNavigation, type EditorScreenProps } from "../routes";
@@ -66,7 +67,7 @@ function LinePage({ draft, line }: { draft: Draft; line: DraftLine }) {
     <EditorScreen
       address={address}
       title={t("editor.line.title", { number })}
-      footer={(next || isMine) && onward}
+      footer={(next || (isMine && number < MAX_LINES)) && onward}
     >
       <ScriptCard draft={draft} form={form} />
       <FormCard>

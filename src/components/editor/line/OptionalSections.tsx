@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import type { DraftLine } from "@/data/line";
-import { hasOwnCharacterAudio } from "@/rules/editing/slots";
+import { hasOwnCharacterAudio, needsOwnCharacterAudio } from "@/rules/editing/slots";
 
 import { ChoiceField } from "../form/ChoiceField";
-import { ENGLISH_INPUT, Field, ListField } from "../form/Field";
+import { ENGLISH_INPUT, Field, ListField, SentenceField } from "../form/Field";
 import type { FieldName } from "../form/fieldNames";
 import { Section } from "../form/Section";
 import { useOptions } from "../form/useOptions";
@@ -46,10 +46,16 @@ export function ActingSection({ form }: Props) {
   const { line, control } = form;
   const voice = hasOwnCharacterAudio(line) ? (["character_audio_url"] as const) : [];
   const summary = useSummary(line, ["mood", "caption_es", ...voice]);
+  const isMute = needsOwnCharacterAudio(line);
   return (
-    <Section icon="masks-theater" title={t("editor.line.acting")} summary={summary}>
+    <Section
+      icon="masks-theater"
+      title={t("editor.line.acting")}
+      summary={isMute ? t("editor.lineStatus.no_perform_audio") : summary}
+      hasProblem={isMute}
+    >
       <ChoiceField control={control} name="mood" options={useOptions().mood} />
-      <Field control={control} name="caption_es" hint={t("editor.hint.caption_es")} multiline />
+      <SentenceField control={control} name="caption_es" hint={t("editor.hint.caption_es")} />
       <VoiceField form={form} voice="character" />
     </Section>
   );

@@ -13,8 +13,8 @@ import { CastPicker } from "../cast/CastPicker";
 import { useCast } from "../cast/useCast";
 import { useCanEdit } from "../form/CanEdit";
 import { ChoiceField } from "../form/ChoiceField";
-import { ENGLISH_INPUT, Field } from "../form/Field";
-import { FormCard } from "../form/Section";
+import { ENGLISH_INPUT, SentenceField } from "../form/Field";
+import { FormCard } from "../form/layout";
 
 import type { LineForm } from "./useLineForm";
 
@@ -26,16 +26,14 @@ export function ScriptCard({ draft, form }: Props) {
   return (
     <FormCard>
       <Speaker draft={draft} form={form} />
-      <Field
+      <SentenceField
         control={form.control}
         name="text_en"
-        multiline
-        style={styles.sentence}
         onFocus={form.rememberWords}
         onBlur={() => dispatch(timeWordsSoon(draft.id))}
         {...ENGLISH_INPUT}
       />
-      <Field control={form.control} name="text_es" multiline style={styles.sentence} />
+      <SentenceField control={form.control} name="text_es" />
     </FormCard>
   );
 }
@@ -70,7 +68,6 @@ function Speaker({ draft, form: { line, control } }: Props) {
 }
 
 const styles = StyleSheet.create({
-  sentence: { minHeight: 72 },
   speaker: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
   choices: { flex: 1 },
 });

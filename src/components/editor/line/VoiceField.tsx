@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { Voice } from "@/rules/editing/derived";
-import { hasOwnCharacterAudio } from "@/rules/editing/slots";
+import { hasOwnCharacterAudio, needsOwnCharacterAudio } from "@/rules/editing/slots";
 import { standingMismatch } from "@/rules/editing/wordTimes";
 import { selectMismatches } from "@/state/editor/selectors";
 import { useAppSelector } from "@/state/hooks";
@@ -16,6 +16,7 @@ export function VoiceField({ form: { line, targetOf }, voice }: { form: LineForm
   const { t } = useTranslation();
   const mismatch = standingMismatch(line, voice, useAppSelector(selectMismatches));
   const isBorrowed = voice === "character" && !hasOwnCharacterAudio(line);
+  const isNeeded = isBorrowed && needsOwnCharacterAudio(line);
   return (
     <>
       <MediaField
@@ -24,7 +25,7 @@ export function VoiceField({ form: { line, targetOf }, voice }: { form: LineForm
         mediaKey={isBorrowed ? null : line[`${voice}_audio_url`]}
         timing={line[`${voice}_timing`]}
         script={line.text_en}
-        fallback={t(`editor.line.without.${voice}`)}
+        fallback={t(`editor.line.without.${isNeeded ? "anyVoice" : voice}`)}
       />
       {mismatch && !isBorrowed && <MismatchNotice mismatch={mismatch} />}
     </>

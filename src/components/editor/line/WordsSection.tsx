@@ -4,14 +4,15 @@ import { StyleSheet, View } from "react-native";
 
 import { Button, IconButton, Sheet, Text } from "@/components/ui";
 import type { Word } from "@/data/line";
-import { changed } from "@/rules/editing/lists";
+import { withWord } from "@/rules/editing/lineText";
 import { editLine } from "@/state/editor/edits";
 import { useAppDispatch } from "@/state/hooks";
 import { space } from "@/theme";
 
 import { SwitchField } from "../form/ChoiceField";
-import { Field } from "../form/Field";
-import { EdgeToEdge, Section } from "../form/Section";
+import { Field, PhoneticsField } from "../form/Field";
+import { EdgeToEdge } from "../form/layout";
+import { Section } from "../form/Section";
 import { useLiveForm } from "../form/useLiveForm";
 import { MediaField } from "../media/MediaField";
 
@@ -43,13 +44,9 @@ function WordRow({ form: { line, targetOf }, word }: { form: LineForm; word: Wor
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);
 
-  const control = useLiveForm(word, (typed) => {
-    // Dictionaries print phonetics between slashes, and so do the lessons.
-    if (typeof typed.phonetic === "string")
-      typed.phonetic = typed.phonetic.replaceAll("/", "") || null;
-    const retyped = (words: Word[]) => changed(words, word.id, (now) => ({ ...now, ...typed }));
-    dispatch(editLine(line, (now) => ({ ...now, words: retyped(now.words) })));
-  });
+  const control = useLiveForm(word, (typed) =>
+    dispatch(editLine(line, (now) => withWord(now, word.id, typed))),
+  );
 
   return (
     <View style={styles.row}>
@@ -80,7 +77,7 @@ function WordRow({ form: { line, targetOf }, word }: { form: LineForm; word: Wor
           onClose={close}
           footer={<Button label={t("editor.done")} onPress={close} />}
         >
-          <Field control={control} name="phonetic" autoCapitalize="none" autoCorrect={false} />
+          <PhoneticsField control={control} name="phonetic" />
           <EdgeToEdge>
             <SwitchField control={control} name="is_name" detail={t("editor.hint.is_name")} />
           </EdgeToEdge>

@@ -13,7 +13,7 @@ export type LineForm = ReturnType<typeof useLineForm>;
 /** What every part of a line's screen works with. */
 export function useLineForm(line: DraftLine) {
   const dispatch = useAppDispatch();
-  // A word that is half retyped is another word for a moment, and its gloss must survive that.
+  // A word that is half retyped is another word for a moment, and must lose nothing by that.
   const wordsBefore = useRef(line.words);
 
   const control = useLiveForm(line, (typed) =>

@@ -8,7 +8,7 @@ import { FORMAT_NAMES } from "@/services/picker";
 import { emptySlot, type Target } from "@/state/editor/uploads";
 import { useAppDispatch } from "@/state/hooks";
 
-import { ChipRow } from "../form/Section";
+import { ChipRow } from "../form/layout";
 import { Spinner } from "../form/Spinner";
 
 import { RecordSheet } from "./RecordSheet";

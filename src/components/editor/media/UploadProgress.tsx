@@ -7,7 +7,7 @@ import { endUpload } from "@/state/editor/uploads";
 import { useAppDispatch } from "@/state/hooks";
 import { syncNow } from "@/state/sync/thunks";
 
-import { ChipRow } from "../form/Section";
+import { ChipRow } from "../form/layout";
 import { Spinner } from "../form/Spinner";
 
 /** A MediaStore does not count the bytes that it has sent, so the bar moves by steps. */

@@ -7,7 +7,7 @@ import type { Draft } from "@/data/unit";
 import { useCast } from "../cast/useCast";
 import { ChoiceField, SwitchField } from "../form/ChoiceField";
 import { Field, NumberField } from "../form/Field";
-import { EdgeToEdge, FormCard } from "../form/Section";
+import { EdgeToEdge, FormCard } from "../form/layout";
 import { useOptions } from "../form/useOptions";
 import { EditorScreen } from "../frame/EditorScreen";
 import { WithDraft } from "../frame/WithMaterial";

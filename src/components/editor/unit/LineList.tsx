@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Avatar } from "@/components/art/Avatar";
 import { Button, ListCard, Row, Text } from "@/components/ui";
 import type { Draft } from "@/data/unit";
+import { MAX_LINES } from "@/rules/editing/blanks";
 import { moved, type Step } from "@/rules/editing/lists";
 import { addLine } from "@/state/editor/additions";
 import { editDraft } from "@/state/editor/edits";
@@ -12,7 +13,7 @@ import { useAppDispatch } from "@/state/hooks";
 import { personIn, useCast } from "../cast/useCast";
 import { useCanEdit } from "../form/CanEdit";
 import { MoveButtons, ReorderToggle } from "../form/Reordering";
-import { Chevron, ListHeading } from "../form/Section";
+import { Chevron, ListHeading } from "../form/layout";
 import { useEditorNavigation } from "../routes";
 
 import { useLineStatus } from "./useLineStatus";
@@ -26,6 +27,7 @@ export function LineList({ draft }: { draft: Draft }) {
   const statusOf = useLineStatus(draft);
   const [isReordering, setReordering] = useState(false);
   const { id: unitId, lines } = draft;
+  const isFull = lines.length >= MAX_LINES;
 
   const open = (lineId: string) => navigation.navigate("EditorLine", { unitId, lineId });
   const move = (lineId: string, step: Step) =>
@@ -65,7 +67,8 @@ export function LineList({ draft }: { draft: Draft }) {
           ))}
         </ListCard>
       )}
-      {canEdit && (
+      {canEdit && isFull && <Text color="muted">{t("editor.unit.full", { max: MAX_LINES })}</Text>}
+      {canEdit && !isFull && (
         <Button
           tone="soft"
           icon="plus"

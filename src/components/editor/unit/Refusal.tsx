@@ -6,7 +6,7 @@ import type { PublishProblem } from "@/data/editing";
 import type { Draft } from "@/data/unit";
 import { space } from "@/theme";
 
-import { Chevron } from "../form/Section";
+import { Chevron } from "../form/layout";
 import { useEditorNavigation } from "../routes";
 
 type Props = { title: string; draft: Draft; problems: PublishProblem[] };

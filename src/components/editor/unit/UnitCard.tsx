@@ -9,7 +9,7 @@ import { useAppSelector } from "@/state/hooks";
 import { useCanEdit } from "../form/CanEdit";
 import { ChoiceField } from "../form/ChoiceField";
 import { ENGLISH_INPUT, Field } from "../form/Field";
-import { EdgeToEdge, FormCard } from "../form/Section";
+import { EdgeToEdge, FormCard } from "../form/layout";
 import { useOptions } from "../form/useOptions";
 
 import { useDraftForm } from "./useDraftForm";

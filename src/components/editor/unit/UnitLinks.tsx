@@ -6,7 +6,7 @@ import { useServices } from "@/state/hooks";
 
 import { useCast } from "../cast/useCast";
 import { useCanEdit } from "../form/CanEdit";
-import { Chevron } from "../form/Section";
+import { Chevron } from "../form/layout";
 import { useEditorNavigation } from "../routes";
 
 export function UnitLinks({ draft }: { draft: Draft }) {

@@ -1,7 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScrollView } from "react-native";
+import { StyleSheet, View, type ScrollView } from "react-native";
 
 import { FailureNotice, IconButton, Notice } from "@/components/ui";
 import type { Draft } from "@/data/unit";
@@ -48,38 +48,47 @@ function UnitForm({ draft }: { draft: Draft }) {
   }
 
   return (
-    <EditorScreen
-      address={{ kind: "drafts", id: draft.id }}
-      title={t("editor.unit.title", { number: draft.order })}
-      actions={
-        <IconButton
-          icon="eye"
-          label={t("editor.preview.title")}
-          disabled={release.isBusy}
-          onPress={preview}
+    // The preview brings a main landmark of its own.
+    <View aria-hidden={!!release.preview} style={styles.fill}>
+      <EditorScreen
+        address={{ kind: "drafts", id: draft.id }}
+        title={t("editor.unit.title", { number: draft.order })}
+        actions={
+          <IconButton
+            icon="eye"
+            label={t("editor.preview.title")}
+            disabled={release.isBusy}
+            onPress={preview}
+          />
+        }
+        scrollRef={scroller}
+      >
+        <UnitCard draft={draft} release={release} />
+        {release.isBusy && <Notice kind="waiting" message={t(`editor.busy.${release.action}`)} />}
+        <FailureNotice failure={release.failure} />
+        <Refusal
+          title={t(isPreviewing ? "editor.preview.refused" : "editor.publish.refused")}
+          draft={draft}
+          problems={release.problems}
         />
-      }
-      scrollRef={scroller}
-    >
-      <UnitCard draft={draft} release={release} />
-      {release.isBusy && <Notice kind="waiting" message={t(`editor.busy.${release.action}`)} />}
-      <FailureNotice failure={release.failure} />
-      <Refusal
-        title={t(isPreviewing ? "editor.preview.refused" : "editor.publish.refused")}
-        draft={draft}
-        problems={release.problems}
-      />
-      <LineList draft={draft} />
-      <UnitLinks draft={draft} />
-      <DeleteRow
-        label={t("editor.unit.delete")}
-        question={t("editor.unit.deleteQuestion")}
-        warning={t("editor.unit.deleteWarning")}
-        onDelete={remove}
-      />
-      {release.preview && (
-        <PreviewWindow unitId={draft.id} preview={release.preview} onClose={release.closePreview} />
-      )}
-    </EditorScreen>
+        <LineList draft={draft} />
+        <UnitLinks draft={draft} />
+        <DeleteRow
+          label={t("editor.unit.delete")}
+          question={t("editor.unit.deleteQuestion")}
+          warning={t("editor.unit.deleteWarning")}
+          onDelete={remove}
+        />
+        {release.preview && (
+          <PreviewWindow
+            unitId={draft.id}
+            preview={release.preview}
+            onClose={release.closePreview}
+          />
+        )}
+      </EditorScreen>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

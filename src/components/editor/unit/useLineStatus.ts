@@ -14,8 +14,10 @@ import { useProblems } from "./useProblems";
 const NAMED = [
   "no_text",
   "no_speaker",
+  "unnamed_speaker",
   "no_translation",
   "no_coach_audio",
+  "no_perform_audio",
   "chunk_not_in_line",
 ] as const;
 

@@ -8,7 +8,8 @@ import { scoreTranscript } from "../../score";
 import { chunkRange, writtenWords } from "../../writtenWords";
 import { newExercise, newLine } from "../blanks";
 import { withAnswers, wrongChoicesOf } from "../exercises";
-import { withText } from "../lineText";
+import { withText, withWord } from "../lineText";
+import { plainText } from "../plainText";
 import { lineWith, NOTHING } from "../slots";
 import { wordSpans } from "../wordTimes";
 
@@ -63,7 +64,9 @@ describe("a line's text", () => {
     ));
 
   it("can be passed as it comes from a word processor", () => {
-    const line = lineSaying("\ufeff“It’s\u00a0the oﬃ\u00adce cof\u200bfee,\r\nJose\u0301: $4.50.”");
+    const line = lineSaying(
+      plainText("\ufeff“It’s\u00a0the oﬃ\u00adce cof\u200bfee,\r\nJose\u0301: $4.50.”"),
+    );
     const said = "it's the office coffee José four dollars and fifty cents";
     expect(scoreTranscript(line.text_en, said).score).toBe(100);
     expect(checkDictation(line.exercises[0].answer, "it's the office coffee").correct).toBe(true);
@@ -78,6 +81,34 @@ describe("a line's text", () => {
     ]);
   });
 
+  it("keeps a word's id and recording while another is typed against it", () => {
+    const plain = lineSaying("A seat");
+    const words = plain.words.map((word, n) => ({
+      ...word,
+      id: `w${n}`,
+      audio_url: "course/a.wav",
+    }));
+    const retyped = ["A fseat", "A freeseat", "A free seat"].reduce(
+      (now, text) => withText(now, text, [], words),
+      { ...plain, words },
+    );
+    expect(retyped.words[2]).toEqual({ ...words[1], position: 2 });
+  });
+
+  it("keeps a dictation's explanation while the text is cleared and typed anew", () => {
+    const line = lineSaying("Is this seat free?");
+    const exercises = [{ ...line.exercises[0], explanation_es: "Es una pregunta." }];
+    const retyped = withText(withText({ ...line, exercises }, "", []), "Is it free?", []);
+    expect(retyped.exercises).toEqual([{ ...exercises[0], answer: "Is it free" }]);
+  });
+
+  it("takes a word out of the dictation once it is marked as a name", () => {
+    const line = lineSaying("Xochitl is here.");
+    expect(withWord(line, line.words[0].id, { is_name: true }).exercises).toMatchObject([
+      { answer: "is here" },
+    ]);
+  });
+
   it("leaves alone the chunks and exercises that the editor has changed", () => {
     const own = { ...lineSaying("Is this seat free?"), chunks: ["this seat"], exercises: [] };
     expect(withText(own, "Is this seat taken?", [])).toMatchObject({
@@ -86,6 +117,12 @@ describe("a line's text", () => {
     });
   });
 });
+
+it.each([
+  [" Ana  Lo\u0301pez\n", "Ana López"],
+  ["la oﬁ\u00adcina", "la oficina"],
+  ["Programa 👩\u200d💻", "Programa 👩\u200d💻"],
+])("%j is stored as %j", (typed, stored) => expect(plainText(typed)).toBe(stored));
 
 describe("word times", () => {
   it("cover every word in order, whichever were heard", () =>

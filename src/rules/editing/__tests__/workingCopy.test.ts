@@ -101,6 +101,21 @@ describe("two windows", () => {
     expect(chosen.conflicts).toEqual([]);
   });
 
+  it("ask once about a line that both reworded, and a pick brings all that goes with its text", () => {
+    const saying = (text, known = []) => onLine("l1", (line) => withText(line, text, known));
+    const theirs = saying("Is that chair taken?", [{ text: "chair", gloss_es: "silla" }]);
+    const copy = meeting(saying("Is this desk free?"), theirs);
+    expect(copy.conflicts).toHaveLength(1);
+
+    const chosen = edited(copy, withTheirs(copy.current, copy.conflicts[0]));
+    expect(chosen.current).toEqual(windowAfter(theirs).current);
+  });
+
+  it("do not quarrel over what the app proposed for a line that was half typed", () => {
+    const saying = (text) => onLine("l2", (line) => withText(line, `Yes, it is. ${text}`, []));
+    expect(meeting(saying("You can sit down"), saying("You can si")).conflicts).toEqual([]);
+  });
+
   it("do not quarrel over a text that one merely typed further", () => {
     const copy = meeting(EDITS.title("", "The pri"), EDITS.title("", "The printer"));
     expect(copy).toMatchObject({ current: { title_en: "The printer" }, conflicts: [] });

@@ -141,6 +141,15 @@ describe("a recording", () => {
     expect(server.draft.lines[0]).toMatchObject({ coach_audio_url: key, character_audio_url: key });
   });
 
+  it("that is refused holds nothing up once its line is deleted", async () => {
+    const { dispatch, editor } = await openWindow();
+    server.put.mockRejectedValue(new Failure("refused"));
+    await dispatch(uploadSpeech(COACH, new Int16Array(8000)));
+    dispatch(set({ lines: [] }));
+    await settle();
+    expect(editor().uploads).toEqual([]);
+  });
+
   it("survives a refused upload and a restart", async () => {
     const first = await openWindow();
     server.put.mockRejectedValue(new Failure("refused"));
