@@ -1,7 +1,7 @@
 import { course, signIn } from "../../support";
 import { button } from "../../support/lesson";
 import { seedPerformances } from "../../support/performances";
-import { heading, text } from "../../support/screens";
+import { episode, heading, text } from "../../support/screens";
 import { newRegular } from "./regular";
 import type { Tour } from "./stops";
 
@@ -47,7 +47,32 @@ export function tourAccount(test: Tour) {
 
     await visit("/curso-completo");
     await stop("paywall", button(page, /^Comprar · /));
+    await button(page, /^Comprar · /).click();
+    await button(page, "Rechazar el pago").click();
+    await stop("paywall-refused", text(page, /^La tienda rechazó/));
     await context.setOffline(true);
     await stop("paywall-offline", text(page, /^Necesitas conexión/));
+  });
+
+  test("a browser that cannot write dates", async ({ page, stop }) => {
+    const account = await newRegular();
+    await seedPerformances(account.uid, 1);
+    await page.addInitScript("delete Date.prototype.toLocaleDateString");
+    await signIn(page, account);
+    await button(page, "Perfil").click();
+    await stop("crash", heading(page, "Algo salió mal"));
+  });
+
+  test.describe(() => {
+    test.use({ standIns: false });
+
+    test("an app with no MediaStore and no Billing", async ({ page, signInAs, stop }) => {
+      await signInAs({ editor: true });
+      await episode(page, 3).click();
+      await stop("paywall-unavailable", text(page, /^Las compras no están disponibles/));
+      await button(page, "Cerrar").click();
+      await page.getByRole("tab", { name: "Editor" }).click();
+      await stop("editor-no-uploads", text(page, "Esta versión no puede subir archivos"));
+    });
   });
 }

@@ -1,5 +1,14 @@
+import { drillSteps } from "@/rules/drill";
+
 import { course, recordButton, say, silence, voiceOf } from "../../support";
-import { answer, button, openLesson, passExercises, voiceOfWords } from "../../support/lesson";
+import {
+  answer,
+  button,
+  drillPrompt,
+  openLesson,
+  passExercises,
+  voiceOfWords,
+} from "../../support/lesson";
 import { episode, heading, text } from "../../support/screens";
 import type { Tour } from "./stops";
 
@@ -58,13 +67,27 @@ export function tourLesson(test: Tour) {
 
   test("a drill that keeps going wrong", async ({ page, stop }) => {
     const otherWords = await voiceOfWords(lines[2], { from: 0, to: 2 });
-    await openLesson(page, lines[3]);
+    const line = lines[5];
+    await openLesson(page, line);
     await button(page, "Practicar").click();
+    for (const { text: words, range } of drillSteps(line)) {
+      await drillPrompt(page, words).waitFor();
+      if (range) await say(page, await voiceOfWords(line, range));
+    }
     for (let miss = 0; miss < 3; miss++) {
       await say(page, otherWords);
       await page.getByRole("img", { name: /de 100$/ }).waitFor();
     }
-    await stop("drill-missed", button(page, "Omitir"));
+    await stop("drill-microphone-check", heading(page, "Revisemos tu micrófono"));
+    await button(page, "Armarla palabra por palabra").click();
+    await stop("drill-word-by-word", button(page, "Volver a la frase"));
+    await button(page, "Volver a la frase").click();
+    await button(page, "Ahora no puedo hablar").click();
+
+    await stop("exercise-voices", button(page, "Ahora no puedo escuchar"));
+    await button(page, "Ahora no puedo escuchar").click();
+    await passExercises(page, line.exercises.slice(1));
+    await stop("line-unfinished", heading(page, "Esta línea queda para después"));
   });
 
   test.describe(() => {

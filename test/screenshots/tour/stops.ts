@@ -44,14 +44,17 @@ export const touring = (inspect: Inspect) =>
 
 export type Tour = ReturnType<typeof touring>;
 
-/** Keeps reads of a collection waiting. The function that it gives makes them fail. */
-export async function stallReads(page: Page, collection: string) {
+/** Keeps requests waiting, if their body has `mention`. The function that it gives fails them. */
+export async function stall(page: Page, url: string | RegExp, mention = "") {
   let fail: () => void;
   const failed = new Promise<void>((resolve) => (fail = resolve));
-  await page.route(/documents:batchGet/, async (route) => {
-    if (!route.request().postData()?.includes(`/documents/${collection}/`)) return route.fallback();
+  await page.route(url, async (route) => {
+    if (!(route.request().postData() ?? "").includes(mention)) return route.fallback();
     await failed;
     await route.abort();
   });
   return fail;
 }
+
+export const stallReads = (page: Page, collection: string) =>
+  stall(page, /documents:batchGet/, `/documents/${collection}/`);
