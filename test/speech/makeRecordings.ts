@@ -2,7 +2,7 @@
 import { execFileSync } from "node:child_process";
 import { mkdirSync, rmSync } from "node:fs";
 
-import { ffmpeg, inScratch } from "../../scripts/course/programs";
+import { ffmpeg, inScratch } from "../../scripts/programs";
 import { ENGLISH, recordingFile, RECORDINGS, TRANSLATED } from "./recordings";
 
 rmSync(RECORDINGS, { recursive: true, force: true });
