@@ -29,7 +29,12 @@ export const FOLLOWED_KINDS = ["progress", "cards", "performances"] as const;
 export type FollowedKind = (typeof FOLLOWED_KINDS)[number];
 
 /** The server's time of the newest record that a device has fetched from a collection. */
-export const cursorSchema = z.object({ seconds: z.int(), nanoseconds: z.int() });
+export const cursorSchema = z.object({
+  seconds: z.int(),
+  nanoseconds: z.int(),
+  /** That record's, as others may share its time. */
+  id: z.string().optional(),
+});
 export type Cursor = z.infer<typeof cursorSchema>;
 
 export const recordKey = ({ kind, id }: { kind: RecordKind; id: string }): string =>

@@ -25,7 +25,7 @@ export interface Accounts {
   signOut(uid: string): Promise<void>;
 }
 
-export type ChangePage = { records: LearnerRecord[]; cursor: Cursor | undefined };
+export type ChangePage = { records: LearnerRecord[]; cursor: Cursor | undefined; hasMore: boolean };
 
 /** The server, as one account sees it. Every method rejects with a `Failure`. */
 export interface Remote {
@@ -40,7 +40,7 @@ export interface Remote {
   ): Promise<T | null>;
   /** Merges the records into the server's, all or none, and gives what it then holds. */
   push(records: LearnerRecord[]): Promise<LearnerRecord[]>;
-  /** What was written after `since`. The page has a cursor only if it has news. */
+  /** The next page of what was written after `since`. It has a cursor only if it has news. */
   changes(kind: FollowedKind, since: Cursor | undefined): Promise<ChangePage>;
   call<T>(name: string, data: unknown, schema: z.ZodType<T>): Promise<T>;
   isEditor(): Promise<boolean>;

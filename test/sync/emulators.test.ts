@@ -9,6 +9,7 @@ import { setLogLevel } from "firebase/firestore/lite";
 import { learnerRecordSchema } from "@/data/records";
 import { review } from "@/rules/cardSchedule";
 import { newUser } from "@/rules/learner";
+import { emptyProgress } from "@/rules/mastery";
 import { createBackend } from "@/services/firebase/backend";
 import { choosePlacement } from "@/state/learner/thunks";
 import { deleteAccount } from "@/state/session/deletion";
@@ -60,7 +61,7 @@ test("a change sent twice is written once", async () => {
   const { records, cursor } = await remote.changes("cards", undefined);
   assert.deepEqual(records, [change]);
   await remote.push([change]);
-  assert.deepEqual(await remote.changes("cards", cursor), { records: [], cursor: undefined });
+  assert.deepEqual((await remote.changes("cards", cursor)).records, []);
 });
 
 test("a write that commits after one that was asked for later is still fetched", async () => {
@@ -104,13 +105,17 @@ test("a write that others keep overtaking is a passing failure", async (t) => {
 test("records that share one server time all arrive, over several pages", async () => {
   const client = await newClient();
   const batch = admin.db.batch();
-  for (let n = 0; n < 320; n++) {
-    const card = { ...cardOf(client.uid, `card${n}`), synced_at: FieldValue.serverTimestamp() };
-    batch.set(admin.db.doc(`users/${client.uid}/cards/${card.id}`), card);
+  for (let n = 0; n < 520; n++) {
+    const data = emptyProgress(client.uid, { id: `l${n}`, unit_id: "u" }, new Date().toISOString());
+    const ref = admin.db.doc(`users/${client.uid}/progress/${data.line_id}`);
+    batch.set(ref, { ...data, synced_at: FieldValue.serverTimestamp() });
   }
   await batch.commit();
-  const { records } = await createBackend(client).remoteFor(client.uid).changes("cards", undefined);
-  assert.equal(new Set(records.map(({ id }) => id)).size, 320);
+  const { changes } = createBackend(client).remoteFor(client.uid);
+  const first = await changes("progress", undefined);
+  const second = await changes("progress", first.cursor);
+  assert.deepEqual([first.hasMore, second.hasMore], [true, false]);
+  assert.equal(new Set([...first.records, ...second.records].map(({ id }) => id)).size, 520);
 });
 
 test("a lost network and another account's turn are passing failures; a denial is final", async (t) => {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { review } from "@/rules/cardSchedule";
 import { selectResumePlace, selectUnitToContinue } from "@/state/course/resume";
 import {
   selectCatalogStatus,
@@ -12,6 +13,7 @@ import { selectPreferences } from "@/state/device/slice";
 import { setPreferences } from "@/state/device/thunks";
 import { passExercise, savePlace } from "@/state/learner/thunks";
 import { selectAccountFailure, selectSessionStatus } from "@/state/session/selectors";
+import { commit } from "@/state/sync/outbox";
 
 import { UNITS } from "./support/course";
 import { master, newLearner, sayLine } from "./support/learner";
@@ -57,6 +59,25 @@ test("a new device that loses its network says so, and goes on when it returns",
   phone.connect("cellular");
   await phone.settle();
   assert.equal(selectSessionStatus(phone.state), "ready");
+});
+
+test("a first fetch that is cut off goes on where it stopped", async () => {
+  const { world, server, login, phone } = await newLearner();
+  const cards = Array.from({ length: 55 }, (_, n) =>
+    review({ id: `card${n}`, user_id: login.uid, word_id: "word" }, null, "good", new Date()),
+  );
+  await phone.do(commit(cards.map((data) => ({ kind: "cards", id: data.id, data }))));
+  await phone.sync();
+  phone.kill();
+
+  const tablet = new Phone(world);
+  server.reads = 0;
+  await tablet.signIn(login);
+  await world.until(() => server.reads > 50);
+  tablet.repliesToLose = 1;
+  await tablet.settle();
+  assert.equal(Object.keys(tablet.state.learner.cards).length, 55);
+  assert.equal(tablet.requests.filter((name) => name === "read cards").length, 7);
 });
 
 test("the place in a unit and the preferences survive a restart", async () => {

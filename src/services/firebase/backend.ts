@@ -51,8 +51,7 @@ export function createBackend({ auth, firestore, functions }: FirebaseClients): 
         asUser(() => reviseDocument(firestore, path, schema, change)),
       call: (name, data, schema) => asUser(() => call(name, data, schema)),
       push: (records) => asUser(() => pushRecords(firestore, uid, records)),
-      changes: (kind, since) =>
-        signedInUser().then(() => fetchChanges(firestore, uid, kind, since)),
+      changes: (kind, since) => asUser(() => fetchChanges(firestore, uid, kind, since)),
       isEditor: () =>
         request(async () => {
           // A new claim shows only in a new token.

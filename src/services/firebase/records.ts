@@ -1,6 +1,7 @@
 import {
   collection,
   doc,
+  documentId,
   getDocs,
   limit,
   orderBy,
@@ -12,7 +13,6 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
-  type QueryDocumentSnapshot,
   type Transaction,
 } from "firebase/firestore/lite";
 
@@ -29,9 +29,8 @@ import {
 import { isSameData, mergeRecord } from "@/rules/merge";
 import type { ChangePage } from "@/services/backend";
 
-import { request } from "./errors";
-
-const PAGE_SIZE = 300;
+/** Each page costs a round trip, and must arrive within a request's deadline on a poor network. */
+const PAGE_SIZES = { progress: 500, cards: 2_000, performances: 500 };
 
 /** Enough to get past another device's write. The outbox sees to longer troubles. */
 const TRANSACTION_ATTEMPTS = 3;
@@ -88,16 +87,20 @@ export async function fetchChanges(
   kind: FollowedKind,
   since: Cursor = { seconds: 0, nanoseconds: 0 },
 ): Promise<ChangePage> {
-  const all = query(collection(firestore, "users", uid, kind), orderBy("synced_at"));
-  const found: QueryDocumentSnapshot[] = [];
-  for (let hasMore = true; hasMore;) {
-    const from = found.at(-1) ?? new Timestamp(since.seconds, since.nanoseconds);
-    const page = await request(() => getDocs(query(all, startAfter(from), limit(PAGE_SIZE))));
-    found.push(...page.docs);
-    hasMore = page.size === PAGE_SIZE;
-  }
+  const start = [new Timestamp(since.seconds, since.nanoseconds), ...(since.id ? [since.id] : [])];
+  const { docs } = await getDocs(
+    query(
+      collection(firestore, "users", uid, kind),
+      orderBy("synced_at"),
+      orderBy(documentId()),
+      startAfter(...start),
+      limit(PAGE_SIZES[kind]),
+    ),
+  );
+  const last = docs.at(-1);
   return {
-    records: found.flatMap((snapshot) => parse(kind, snapshot).data ?? []),
-    cursor: cursorSchema.optional().parse(found.at(-1)?.get("synced_at")),
+    records: docs.flatMap((snapshot) => parse(kind, snapshot).data ?? []),
+    cursor: last && { ...cursorSchema.parse(last.get("synced_at")), id: last.id },
+    hasMore: docs.length === PAGE_SIZES[kind],
   };
 }

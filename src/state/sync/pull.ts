@@ -3,6 +3,7 @@ import { entitlementSchema, userSchema } from "@/data/learner";
 import { FOLLOWED_KINDS, type FollowedKind, type LearnerRecord } from "@/data/records";
 import { newUser } from "@/rules/learner";
 import { isSameData } from "@/rules/merge";
+import type { ChangePage } from "@/services/backend";
 import { saveOrWarn } from "@/state/device/thunks";
 import { selectUser } from "@/state/learner/selectors";
 import { recordsArrived } from "@/state/learner/slice";
@@ -12,14 +13,30 @@ import { accountThunk } from "@/state/thunk";
 import { commit } from "./outbox";
 import { collectionRequested } from "./slice";
 
-const pullCollection = (kind: FollowedKind) =>
-  accountThunk(async ({ dispatch, remote, local: { archive } }) => {
-    dispatch(collectionRequested(kind));
-    const { records, cursor } = await remote.changes(kind, await archive.cursor(kind));
+const keepPages = (kind: FollowedKind, pages: ChangePage[]) =>
+  accountThunk(async ({ dispatch, local: { archive } }) => {
+    const cursor = pages.findLast((page) => page.cursor)?.cursor;
     if (!cursor) return;
+    const records = pages.flatMap((page) => page.records);
     dispatch(recordsArrived(records));
     // The cursor moves only once what lies before it is safe.
     await dispatch(saveOrWarn(archive.add(records).then(() => archive.saveCursor(kind, cursor))));
+  });
+
+const pullCollection = (kind: FollowedKind) =>
+  accountThunk(async ({ dispatch, remote, local: { archive } }) => {
+    dispatch(collectionRequested(kind));
+    const pages: ChangePage[] = [];
+    try {
+      do {
+        pages.push(
+          await remote.changes(kind, pages.at(-1)?.cursor ?? (await archive.cursor(kind))),
+        );
+      } while (pages.at(-1)?.hasMore);
+    } finally {
+      // On a poor network, the next try goes on from here.
+      await dispatch(keepPages(kind, pages));
+    }
   });
 
 /** Reads back what this device has just written, so that the next launch does not have to. */

@@ -5,6 +5,8 @@ import { FOLLOWED_KINDS, learnerRecordSchema, recordKey, type LearnerRecord } fr
 import { isSameData, mergeRecord } from "@/rules/merge";
 import type { Backend, Remote } from "@/services/backend";
 
+const PAGE_SIZE = 10;
+
 type Stored = { uid: string; record: LearnerRecord; seconds: number };
 
 /** Firebase in memory, quick enough for a thousand histories. emulators.test.ts has the real one. */
@@ -74,11 +76,18 @@ export function createServer() {
         },
         async changes(kind, since) {
           admit();
-          const news = storedFor(uid, kind).filter((each) => each.seconds > (since?.seconds ?? 0));
+          const news = storedFor(uid, kind)
+            .filter((each) => each.seconds > (since?.seconds ?? 0))
+            .sort((a, b) => a.seconds - b.seconds)
+            .slice(0, PAGE_SIZE);
           server.reads += Math.max(1, news.length);
           const seconds = Math.max(...news.map((each) => each.seconds));
           const cursor = news.length > 0 ? { seconds, nanoseconds: 0 } : undefined;
-          return { records: news.map((each) => each.record), cursor };
+          return {
+            records: news.map((each) => each.record),
+            cursor,
+            hasMore: news.length === PAGE_SIZE,
+          };
         },
         call: () => Promise.reject(new Failure("not_found")),
         isEditor: async () => false,
