@@ -208,9 +208,8 @@ service cloud.firestore {
       return isEditor()
         && (resource == null || resource.data.owner_id == request.auth.uid)
         && data.owner_id == request.auth.uid
-        && data.keys().hasOnly(fields.concat(['v', 'id', 'owner_id']))
+        && isSyncedRecord(data, fields.concat(['id', 'owner_id']))
         && data.keys().hasAll(fields)
-        && data.v == 1
         && data.id == id && isId(id);
     }
 

@@ -6,7 +6,7 @@ import type { MediaStore } from "@/services/mediaStore";
 
 import { accountWithEmail, assignRole } from "../../functions/src/accounts/roles";
 import { collection } from "../../functions/src/collections";
-import { moveMaterial } from "../../functions/src/course/ownership";
+import { moveMaterial, ownedBy } from "../../functions/src/course/ownership";
 import { publishCourse } from "./publishCourse";
 
 /** `run` answers with what to tell the operator. */
@@ -43,7 +43,7 @@ async function handOver(source: string, email: string) {
       .doc(source.slice(kind.length + 1))
       .get();
     if (!record.exists) throw new Error(`There is no ${source}.`);
-    await record.ref.update({ owner_id: editorId });
+    await record.ref.update(ownedBy(editorId));
     return `${source} now belongs to ${email}.`;
   }
   const ownerId = source === "unowned" ? null : (await accountWithEmail(source)).uid;

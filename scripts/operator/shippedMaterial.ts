@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 
-import type { DocumentData, Transaction } from "firebase-admin/firestore";
+import { FieldValue, type DocumentData, type Transaction } from "firebase-admin/firestore";
 
 import { FORMAT_VERSION } from "@/data/basics";
 import type { Kind } from "@/data/material";
@@ -17,7 +17,7 @@ const withSortedKeys = (_key: string, value: unknown) =>
     ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
     : value;
 
-const digestOf = ({ v, owner_id, revision, ...content }: DocumentData) =>
+const digestOf = ({ v, owner_id, revision, synced_at, ...content }: DocumentData) =>
   createHash("sha256").update(JSON.stringify(content, withSortedKeys)).digest("hex");
 
 const stampOf = (kind: Kind, { id }: Material) => collection("shipped").doc(`${kind}-${id}`);
@@ -48,7 +48,11 @@ export async function compareWithStored<T extends Material>(
 /** Gives the paths that it wrote. */
 export const writeShipped = (transaction: Transaction, kind: Kind, records: Material[]) =>
   records.map((record) => {
-    transaction.set(collection(kind).doc(record.id), { ...record, v: FORMAT_VERSION });
+    transaction.set(collection(kind).doc(record.id), {
+      ...record,
+      v: FORMAT_VERSION,
+      synced_at: FieldValue.serverTimestamp(),
+    });
     transaction.set(stampOf(kind, record), { v: FORMAT_VERSION, digest: digestOf(record) });
     return `${kind}/${record.id}`;
   });

@@ -31,7 +31,13 @@ export type ChangePage = { records: LearnerRecord[]; cursor: Cursor | undefined;
 export interface Remote {
   /** A document, or null if there is none. */
   read<T>(path: string, schema: z.ZodType<T>): Promise<T | null>;
-  list<T>(collection: string, schema: z.ZodType<T>): Promise<T[]>;
+  /** A collection, or what was written to it after `since`, with the cursor for the next time. */
+  list<T>(
+    collection: string,
+    schema: z.ZodType<T>,
+    since?: Cursor,
+  ): Promise<{ records: T[]; cursor: Cursor }>;
+  count(collection: string): Promise<number>;
   /** Reads a document and writes what `change` makes of it, as one step. Null stands for none. */
   revise<T extends object>(
     path: string,

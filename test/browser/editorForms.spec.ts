@@ -56,6 +56,38 @@ test("two windows keep both their edits, and a true conflict offers both texts",
   });
 });
 
+test("a window that comes back fetches only the draft that changed, and notices a deletion", async ({
+  page,
+  context,
+  editor,
+  secondDevice,
+}) => {
+  const draft = await seedDraft(editor);
+  const row = (title) => page.getByRole("button", { name: title });
+  await openEditor(page, editor);
+  await row(draft.title_en).waitFor();
+  await context.setOffline(true);
+  const other = await secondDevice(editor);
+  await other.getByRole("tab", { name: "Editor" }).click();
+  await other.getByRole("button", { name: draft.title_en }).click();
+  await field(other, "Título en inglés").fill(`${draft.title_en} again`);
+  await untilSaved(other);
+
+  const fetched = page.waitForResponse((response) =>
+    /"drafts"/.test(response.request().postData()),
+  );
+  await context.setOffline(false);
+  await expect(row(`${draft.title_en} again`)).toBeVisible();
+  expect(await (await fetched).text()).not.toContain(`/drafts/${course.units[0].id}`);
+
+  await context.setOffline(true);
+  await button(other, "Eliminar unidad").click();
+  await confirm(other, "Eliminar unidad");
+  await button(other, "Nueva unidad").waitFor();
+  await context.setOffline(false);
+  await expect(row(draft.title_en)).toBeHidden();
+});
+
 test("exercises, words, relations and the order of lines can be edited", async ({
   page,
   editor,

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 
-import { doc, getDoc, setDoc, setLogLevel } from "firebase/firestore/lite";
+import { doc, getDoc, serverTimestamp, setDoc, setLogLevel } from "firebase/firestore/lite";
 
 import { KINDS } from "@/data/material";
 import { accountTokenOf } from "@/rules/accountToken";
@@ -36,7 +36,12 @@ export async function newEditor() {
 }
 
 export const save = (editor, kind, record) =>
-  setDoc(doc(editor.firestore, kind, record.id), { ...record, v: 1, owner_id: editor.uid });
+  setDoc(doc(editor.firestore, kind, record.id), {
+    ...record,
+    v: 1,
+    owner_id: editor.uid,
+    synced_at: serverTimestamp(),
+  });
 
 /** Saves a draft with its story and characters, as the editor's screens do. */
 export async function saveDraft(editor, changes = {}) {

@@ -24,8 +24,14 @@ export function editorWorld(draft) {
     return structuredClone(server.draft);
   }
 
+  const recordsOf = (kind) => [reach()].filter((each) => each && kind === "drafts");
+
   const remote = {
-    list: async (kind) => [reach()].filter((each) => each && kind === "drafts"),
+    list: async (kind, _schema, since = 0) => ({
+      records: recordsOf(kind).filter(({ revision }) => revision > since),
+      cursor: server.draft?.revision,
+    }),
+    count: async (kind) => recordsOf(kind).length,
     async revise(_path, _schema, change) {
       const stored = reach();
       const revised = change(stored);

@@ -1,7 +1,15 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 
-import { collection, deleteDoc, doc, getDoc, getDocs, setDoc } from "firebase/firestore";
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  serverTimestamp,
+  setDoc,
+} from "firebase/firestore";
 
 import { ownedCharacterSchema, ownedStorySchema } from "@/data/catalog";
 import { draftSchema } from "@/data/unit";
@@ -10,7 +18,7 @@ import { aCharacter, aDraft, aStory } from "../support/drafts";
 import { accessTo, as, isAllowed, setUpRules, store, whoCan } from "./environment";
 
 const EDITORS = ["editor", "colleague"];
-const owned = { v: 1, owner_id: "editor" };
+const owned = { v: 1, owner_id: "editor", synced_at: serverTimestamp() };
 const draft = aDraft("one", owned);
 
 const KINDS = {
@@ -56,6 +64,7 @@ describe("course material", () => {
       assert.equal(await writes(as.learner, path, { ...record, owner_id: "learner" }), false);
       assert.equal(await writes(as.editor, path, { ...record, id: "other" }), false);
       assert.equal(await writes(as.editor, path, { ...record, status: "published" }), false);
+      assert.equal(await writes(as.editor, path, { ...record, synced_at: new Date(0) }), false);
       assert.equal(await writes(as.editor, path, { ...owned, id: "one" }), false);
     });
   }

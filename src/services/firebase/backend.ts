@@ -7,7 +7,7 @@ import { Failure } from "@/data/failure";
 import type { Backend, Remote } from "@/services/backend";
 
 import { createAccounts } from "./accounts";
-import { listDocuments, reviseDocument } from "./documents";
+import { countDocuments, listDocuments, reviseDocument } from "./documents";
 import { request } from "./errors";
 import { fetchChanges, pushRecords } from "./records";
 
@@ -46,7 +46,9 @@ export function createBackend({ auth, firestore, functions }: FirebaseClients): 
 
     return {
       read: (path, schema) => asUser(() => read(path, schema)),
-      list: (collection, schema) => asUser(() => listDocuments(firestore, collection, schema)),
+      list: (collection, schema, since) =>
+        asUser(() => listDocuments(firestore, collection, schema, since)),
+      count: (collection) => asUser(() => countDocuments(firestore, collection)),
       revise: (path, schema, change) =>
         asUser(() => reviseDocument(firestore, path, schema, change)),
       call: (name, data, schema) => asUser(() => call(name, data, schema)),

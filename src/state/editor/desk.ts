@@ -1,6 +1,8 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import PQueue from "p-queue";
 
+import type { Kind } from "@/data/material";
+import type { Cursor } from "@/data/records";
 import { sharedByKey } from "@/services/sharedByKey";
 import { accountTask, accountThunk } from "@/state/thunk";
 import type { AccountStorage } from "@/storage/accountStorage";
@@ -11,6 +13,8 @@ const deskOf = weakMapMemoize((local: AccountStorage, newId: () => string) => ({
   kept: editorFiles(local.files, local.folder, newId()),
   /** Reads and saves take turns, so that a slow read cannot bring back what a save replaced. */
   turns: new PQueue({ concurrency: 1 }),
+  /** How far each collection has been fetched since the editor was opened. */
+  cursors: new Map<Kind, Cursor>(),
   /** Work that both a tap and a background job may ask for. */
   shared: sharedByKey<void>(),
 }));

@@ -1,5 +1,5 @@
-import { failureKindOf } from "@/data/failure";
 import { KINDS, MATERIAL_SCHEMAS, type Address, type Kind, type Material } from "@/data/material";
+import type { Cursor } from "@/data/records";
 import { draftSchema } from "@/data/unit";
 import { isUnsaved, rebased, workingCopy } from "@/rules/editing/workingCopy";
 import { isSameData } from "@/rules/merge";
@@ -7,7 +7,6 @@ import { isSameData } from "@/rules/merge";
 import { editorThunk } from "./desk";
 import { hold } from "./edits";
 import { selectCopies, selectCopy } from "./selectors";
-import { fetchEnded, materialLoaded } from "./slice";
 
 /** Takes in the server's version of a record, under whatever this window has yet to send. */
 const receive = (address: Address, stored: Material[Kind] | null) =>
@@ -20,26 +19,32 @@ const receive = (address: Address, stored: Material[Kind] | null) =>
     }
   });
 
-const fetchKind = (kind: Kind) =>
-  editorThunk(async ({ dispatch, getState, remote }) => {
-    const records = await remote.list<Material[Kind]>(kind, MATERIAL_SCHEMAS[kind]);
+/** Without `since` it reads the whole collection, and so also learns what is gone. */
+const fetchRecords = (kind: Kind, since?: Cursor) =>
+  editorThunk(async ({ cursors, dispatch, getState, remote }) => {
+    const schema = MATERIAL_SCHEMAS[kind];
+    const { records, cursor } = await remote.list<Material[Kind]>(kind, schema, since);
     const stored = new Map(records.map((record) => [record.id, record]));
-    const ids = new Set([...stored.keys(), ...Object.keys(selectCopies(getState(), kind))]);
-    await Promise.all(
-      [...ids].map((id) => dispatch(receive({ kind, id }, stored.get(id) ?? null))),
-    );
+    const expected = since ? [] : Object.keys(selectCopies(getState(), kind));
+    const ids = [...new Set([...stored.keys(), ...expected])];
+    await Promise.all(ids.map((id) => dispatch(receive({ kind, id }, stored.get(id) ?? null))));
+    cursors.set(kind, cursor);
+  });
+
+/** A deletion leaves nothing to fetch, so it shows only in the collection's count. */
+const fetchKind = (kind: Kind) =>
+  editorThunk(async ({ cursors, dispatch, getState, remote }) => {
+    if (cursors.has(kind)) {
+      await dispatch(fetchRecords(kind, cursors.get(kind)));
+      const held = Object.values(selectCopies(getState(), kind)).filter(({ saved }) => saved);
+      if (held.length === (await remote.count(kind))) return;
+    }
+    await dispatch(fetchRecords(kind));
   });
 
 export const fetchMaterial = () =>
   editorThunk(async ({ dispatch, turns }) => {
-    try {
-      for (const kind of KINDS) await turns.add(() => dispatch(fetchKind(kind)));
-    } catch (error) {
-      dispatch(fetchEnded(failureKindOf(error)));
-      throw error;
-    }
-    dispatch(fetchEnded(null));
-    dispatch(materialLoaded());
+    for (const kind of KINDS) await turns.add(() => dispatch(fetchKind(kind)));
   });
 
 /** Looks for another window's edits. If that fails, the next save merges them. */

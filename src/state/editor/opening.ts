@@ -1,3 +1,4 @@
+import { failureKindOf } from "@/data/failure";
 import { KINDS, type Kind } from "@/data/material";
 import { combined, workingCopy } from "@/rules/editing/workingCopy";
 import { createWorker } from "@/services/worker";
@@ -9,8 +10,8 @@ import { editorThunk } from "./desk";
 import { hold } from "./edits";
 import { fetchMaterial } from "./fetching";
 import { saveEdits } from "./saving";
-import { selectCopy, selectDrafts } from "./selectors";
-import { copyChanged, deviceRead, materialLoaded, uploadQueued } from "./slice";
+import { selectCopy } from "./selectors";
+import { copyChanged, deviceRead, fetchEnded, uploadQueued } from "./slice";
 import { sendUploads } from "./uploads";
 
 /** Takes over the edits that earlier windows left unsent. */
@@ -31,18 +32,23 @@ const restoreKind = (kind: Kind) =>
   });
 
 const restore = () =>
-  editorThunk(async ({ dispatch, getState, kept, wake }) => {
+  editorThunk(async ({ dispatch, kept, wake }) => {
     for (const kind of KINDS) await dispatch(restoreKind(kind));
     for (const { data } of await kept.readUploads()) dispatch(uploadQueued(data));
-    if (selectDrafts(getState()).length > 0) dispatch(materialLoaded());
     dispatch(deviceRead());
     wake("editorUploads");
   });
 
 const loadMaterial = () =>
   editorThunk(async ({ dispatch, getState, turns }) => {
-    if (!getState().editor.hasReadDevice) await turns.add(() => dispatch(restore()));
-    await dispatch(fetchMaterial());
+    try {
+      if (!getState().editor.hasReadDevice) await turns.add(() => dispatch(restore()));
+      await dispatch(fetchMaterial());
+    } catch (error) {
+      dispatch(fetchEnded(failureKindOf(error)));
+      throw error;
+    }
+    dispatch(fetchEnded(null));
   });
 
 const JOBS: [JobName, () => AppThunk][] = [

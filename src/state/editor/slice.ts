@@ -37,12 +37,11 @@ export const editorSlice = createSlice({
   reducers: {
     deviceRead(state) {
       state.hasReadDevice = true;
-    },
-    materialLoaded(state) {
-      state.hasMaterial = true;
+      state.hasMaterial = Object.keys(state.material.drafts).length > 0;
     },
     fetchEnded(state, { payload }: PayloadAction<FailureKind | null>) {
       state.fetchFailure = payload;
+      state.hasMaterial ||= payload === null;
     },
     copyChanged(state, { payload: { kind, id, copy } }: PayloadAction<CopyChange>) {
       if (copy) Object.assign(state.material[kind], { [id]: copy });
@@ -67,6 +66,5 @@ export const editorSlice = createSlice({
   },
 });
 
-export const { deviceRead, materialLoaded, fetchEnded, copyChanged, savingEnded } =
-  editorSlice.actions;
+export const { deviceRead, fetchEnded, copyChanged, savingEnded } = editorSlice.actions;
 export const { uploadQueued, uploadMoved, uploadEnded, audioChecked } = editorSlice.actions;

@@ -113,7 +113,7 @@ describe("an editor's edits", () => {
 
   it("can be discarded once the draft is someone else's", async () => {
     const { dispatch, editor, draft } = await openWindow();
-    server.draft = { ...server.draft, owner_id: "max" };
+    server.draft = { ...server.draft, owner_id: "max", revision: 2 };
     dispatch(set({ title_en: "Too late" }));
     await settle();
     expect(editor().saveFailures).toMatchObject([{ failure: "denied" }]);
