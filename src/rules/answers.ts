@@ -48,6 +48,13 @@ const spelledOutLike = (text: string, other: string): string =>
     return long ? word[0] + long.slice(1) : word;
   });
 
+/** A dot between letters may be said, be silent as in «a.m.», or only lack the space after it. */
+const saysTheSameDotsAside = (a: string, b: string) =>
+  ["$&", "$1", "$1 "].some((replacement) => {
+    const read = (text: string) => text.replace(/(\p{L})\.(?=\p{L})/gu, replacement);
+    return saysTheSame(read(a), read(b));
+  });
+
 /** Any accepted answer is right, with contractions either way. A wrong one meets the nearest. */
 export function checkTranslation(accepted: string[], typed: string): TypedCheck {
   const given = tidy(typed).slice(0, MAX_ANSWER_LENGTH);
@@ -57,7 +64,7 @@ export function checkTranslation(accepted: string[], typed: string): TypedCheck 
       differences(spelledOutLike(answer, given), spelledOutLike(given, answer), lettersOnly),
     )
     .reduce((best, other) => (other.likeness > best.likeness ? other : best));
-  return { ...nearest, correct: answers.some((answer) => saysTheSame(answer, given)) };
+  return { ...nearest, correct: answers.some((answer) => saysTheSameDotsAside(answer, given)) };
 }
 
 export type Verdict = {

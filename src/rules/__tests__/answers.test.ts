@@ -79,6 +79,15 @@ describe("translation", () => {
     expect(checkTranslation(["I'm Ana.", "My name is Ana."], typed).correct).toBe(false);
   });
 
+  test.each([
+    ["It's 9 a.m.", "it's 9 am"],
+    ["It's nine pm.", "It's 9 p.m."],
+    ["Yes. Thank you.", "yes.thank you"],
+    ["It's ana.com.", "it's ana dot com"],
+  ])("takes %j typed as %j", (answer, typed) => {
+    expect(checkTranslation([answer], typed).correct).toBe(true);
+  });
+
   test("compares a wrong answer with the nearest right one", () => {
     const check = checkTranslation(["I'm Ana.", "My name is Ana."], "my name Ana");
     expect([textOf(check.expected), marked(check.expected)]).toEqual(["My name is Ana.", ["is"]]);
