@@ -12,6 +12,7 @@ import { Theme } from "@/theme";
 
 import { CrashBoundary } from "./CrashBoundary";
 import { Root } from "./Root";
+import { WithStorage } from "./WithStorage";
 
 /** Gives the root component for an entry point, which decides what the app talks to. */
 export function createApp(setup: AppSetup) {
@@ -28,7 +29,9 @@ export function createApp(setup: AppSetup) {
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <Theme>
                 <CrashBoundary>
-                  <Root />
+                  <WithStorage>
+                    <Root />
+                  </WithStorage>
                 </CrashBoundary>
               </Theme>
             </SafeAreaProvider>

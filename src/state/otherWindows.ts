@@ -2,7 +2,7 @@ import { createWorker } from "@/services/worker";
 import { deviceTables } from "@/storage/deviceStorage";
 
 import { deviceLoaded, rowsReloaded } from "./events";
-import { UNHURRIED_MS } from "./sync/outbox";
+import { UNHURRIED_MS } from "./sync/selectors";
 import { accountTask, type AppThunk } from "./thunk";
 
 const reloadAccount = () =>
@@ -17,10 +17,10 @@ const reloadAccount = () =>
 /** Takes in what a browser's other tabs save, so that this one never acts on an outdated row. */
 export const followOtherWindows =
   (): AppThunk<void> =>
-  (dispatch, _getState, { storage, windows }) => {
+  (dispatch, _getState, { storage, windows, session }) => {
     const reload = createWorker(async () => {
       dispatch(deviceLoaded(await deviceTables(storage).load()));
-      await dispatch(reloadAccount());
+      await session.turns.add(() => dispatch(reloadAccount()));
     });
     windows.watchSaves(reload.wake);
   };

@@ -1,12 +1,12 @@
 import { localDay } from "@/rules/days";
 import { deviceTables } from "@/storage/deviceStorage";
 
-import { clockTicked, connectionChanged, selectIsOnline } from "./device/slice";
+import { clockTicked, connectionChanged, readFailed, selectIsOnline } from "./device/slice";
 import { deviceLoaded } from "./events";
 import { followOtherWindows } from "./otherWindows";
 import { forgetDeletedAccounts } from "./session/deletion";
 import { switchAccount } from "./session/switchAccount";
-import { syncNow } from "./sync/thunks";
+import { sendOutbox, syncNow } from "./sync/thunks";
 import type { AppThunk } from "./thunk";
 
 const readClock = () => clockTicked({ now: new Date().toISOString(), today: localDay(new Date()) });
@@ -22,8 +22,7 @@ const watchSurroundings = (): AppThunk<void> => (dispatch, getState, services) =
   });
   surroundings.watchForeground((isInForeground) => {
     dispatch(readClock());
-    if (isInForeground) dispatch(syncNow());
-    else session.account?.wake("outbox");
+    dispatch(isInForeground ? syncNow() : sendOutbox());
   });
 };
 
@@ -32,7 +31,10 @@ export const startApp = (): AppThunk => async (dispatch, _getState, services) =>
   dispatch(readClock());
   dispatch(watchSurroundings());
   dispatch(followOtherWindows());
-  const rows = await deviceTables(services.storage).load();
+  const rows = await deviceTables(services.storage)
+    .load()
+    .catch(() => null);
+  if (!rows) return void dispatch(readFailed());
   dispatch(deviceLoaded(rows));
   if (rows.session.current) await dispatch(switchAccount(rows.session.current));
   services.backend.accounts.watch(async (identity) => {

@@ -76,6 +76,7 @@ export function openAccountStorage(services: Services, uid: string) {
     folder,
     takesFolder: `${folder}/takes`,
     previewsFolder: `${folder}/${PREVIEWS}`,
+    sharedFolder: `${folder}/shared`,
     recitalFolder: (unitId: string) => `${folder}/recitals/${unitId}`,
     performancePath: (id: string) => `${folder}/performances/${id}.wav`,
     files,

@@ -94,9 +94,11 @@ export function createArchive(files: FileArea, windows: Windows, folder: string)
 
     cursor: async (kind: FollowedKind) => cursors.get(kind),
 
-    saveCursor(kind: FollowedKind, cursor: Cursor) {
-      cursors.set(kind, Promise.resolve(cursor));
-      return files.write(cursorPath(kind), encode(cursor));
+    async moveCursor(kind: FollowedKind, from: Cursor | undefined, to: Cursor) {
+      // A damaged file has turned up since `from` was read.
+      if (from && !cursors.has(kind)) return;
+      cursors.set(kind, Promise.resolve(to));
+      await files.write(cursorPath(kind), encode(to));
     },
   };
 }

@@ -10,3 +10,11 @@ test("in 1,000 histories of two phones, nothing is lost, doubled or shown to ano
     fc.asyncProperty(histories, (history) => playHistory(simulatedWorld(), history)),
     { seed: HISTORY_SEED, numRuns: 1_000 },
   ));
+
+test("nor in 100 histories of two tabs that share one storage", () =>
+  fc.assert(
+    fc.asyncProperty(histories, (history) =>
+      playHistory(simulatedWorld(), history, { inTabs: true }),
+    ),
+    { seed: HISTORY_SEED, numRuns: 100 },
+  ));

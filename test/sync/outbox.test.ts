@@ -3,11 +3,10 @@ import { test } from "node:test";
 
 import { selectDueCards } from "@/state/cards/selectors";
 import { rateCard } from "@/state/cards/thunks";
-import { selectIsStorageFull } from "@/state/device/slice";
 import { selectLineProgress, selectPlacement, selectStreak } from "@/state/learner/selectors";
-import { choosePlacement } from "@/state/learner/thunks";
+import { choosePlacement, savePlace } from "@/state/learner/thunks";
 import { selectPerformances } from "@/state/performances/selectors";
-import { selectWaiting } from "@/state/sync/selectors";
+import { selectCannotSave, selectWaiting } from "@/state/sync/selectors";
 
 import { UNITS } from "./support/course";
 import {
@@ -110,13 +109,26 @@ test("a change that found the disk full is flagged, and saved with the next one"
   phone.connect("none");
   phone.disk.hasRoomFor = () => false;
   await passExercises(phone, unit, line);
-  assert.ok(selectIsStorageFull(phone.state));
+  assert.ok(selectCannotSave(phone.state));
 
   phone.disk.hasRoomFor = () => true;
   await passExercises(phone, unit, nextLine);
-  assert.ok(!selectIsStorageFull(phone.state));
+  assert.ok(!selectCannotSave(phone.state));
   await phone.launch();
   assert.equal(selectLineProgress(phone.state, line.id).exercises_passed, 2);
+});
+
+test("the warning stays while a change is unsaved, even if a smaller save fits", async () => {
+  const { phone } = await newLearner();
+  phone.connect("none");
+  phone.disk.hasRoomFor = (name) => !name.includes("/outbox/");
+  await passExercises(phone, unit, line);
+  await phone.do(savePlace(unit.id, { line_id: line.id, stage: "drill", step: 0 }));
+  assert.ok(selectCannotSave(phone.state));
+
+  phone.connect("wifi");
+  await phone.settle();
+  assert.ok(!selectCannotSave(phone.state));
 });
 
 test("a full disk does not keep changes from the server", async () => {

@@ -9,18 +9,24 @@ import {
   selectUnitStatus,
 } from "@/state/course/selectors";
 import { openUnit } from "@/state/course/thunks";
-import { selectPreferences } from "@/state/device/slice";
+import { selectIsStorageUnreadable, selectPreferences } from "@/state/device/slice";
 import { setPreferences } from "@/state/device/thunks";
 import { passExercise, savePlace } from "@/state/learner/thunks";
 import { selectAccountFailure, selectSessionStatus } from "@/state/session/selectors";
 import { commit } from "@/state/sync/outbox";
 
 import { UNITS } from "./support/course";
-import { master, newLearner, sayLine } from "./support/learner";
+import { master, newLearner, sayLine, signedInPhone } from "./support/learner";
 import { Phone } from "./support/phone";
 
 const [unit] = UNITS;
 const [line, nextLine] = unit.lines;
+
+const cardsNamed = (name: string) =>
+  Array.from({ length: 55 }, (_, n) => {
+    const card = { id: `${name}${n}`, user_id: "ana", word_id: "word" };
+    return { kind: "cards", id: card.id, data: review(card, null, "good", new Date()) } as const;
+  });
 
 test("a returning learner is ready before the network has answered anything", async () => {
   const { phone } = await newLearner();
@@ -63,10 +69,7 @@ test("a new device that loses its network says so, and goes on when it returns",
 
 test("a first fetch that is cut off goes on where it stopped", async () => {
   const { world, server, login, phone } = await newLearner();
-  const cards = Array.from({ length: 55 }, (_, n) =>
-    review({ id: `card${n}`, user_id: login.uid, word_id: "word" }, null, "good", new Date()),
-  );
-  await phone.do(commit(cards.map((data) => ({ kind: "cards", id: data.id, data }))));
+  await phone.do(commit(cardsNamed("card")));
   await phone.sync();
   phone.kill();
 
@@ -109,6 +112,31 @@ for (const text of ["{ cut sh", '{"v":2,"data":[]}']) {
     assert.equal(selectUnitProgress(phone.state, unit.id).mastered, 1);
   });
 }
+
+test("a file that is damaged while the app runs is fetched again", async () => {
+  const { world, login, phone } = await newLearner();
+  await phone.do(commit(cardsNamed("early")));
+  for (let round = 0; round < 2; round++) await phone.sync();
+  const tablet = await signedInPhone(world, login);
+  await tablet.do(commit(cardsNamed("early").slice(0, 10)));
+  await tablet.sync();
+  for (const [path, content] of phone.disk.files) {
+    if (/"early\d"/.test(String(content))) phone.disk.files.set(path, Buffer.from("{ cut sh"));
+  }
+  await phone.sync();
+  await phone.launch();
+  await phone.settle();
+  assert.equal(Object.keys(phone.state.learner.cards).length, 55);
+});
+
+test("a device whose storage cannot be read says so", async () => {
+  for (const part of ["keys", "files"]) {
+    const { phone } = await newLearner();
+    phone.disk[part].keys = () => assert.fail("Access is denied");
+    await phone.launch();
+    assert.ok(selectIsStorageUnreadable(phone.state));
+  }
+});
 
 test("a launch after a day's study takes six reads and no write", async () => {
   const { world, server, phone } = await newLearner();

@@ -1,3 +1,4 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
@@ -6,7 +7,8 @@ import { Screen } from "@/components/ui";
 import type { UnitSummary } from "@/data/catalog";
 import { chaptersOf, type Chapter } from "@/rules/chapters";
 import { selectCatalog } from "@/state/course/selectors";
-import { useAppSelector } from "@/state/hooks";
+import { useAppDispatch, useAppSelector } from "@/state/hooks";
+import { sendOutbox } from "@/state/sync/thunks";
 import { space } from "@/theme";
 
 import { ChapterCard } from "./ChapterCard";
@@ -16,6 +18,8 @@ import { MapBar } from "./MapBar";
 import { NotYetSheet } from "./NotYetSheet";
 
 export function CourseMapScreen() {
+  const dispatch = useAppDispatch();
+  useFocusEffect(useCallback(() => dispatch(sendOutbox()), [dispatch]));
   const catalog = useAppSelector(selectCatalog);
   const chapters = useMemo(() => (catalog ? chaptersOf(catalog) : []), [catalog]);
   const [blocker, setBlocker] = useState<UnitSummary | null>(null);

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { Chip, Notice } from "@/components/ui";
 import { useHasLasted } from "@/hooks/useHasLasted";
-import { selectIsOnline, selectIsStorageFull } from "@/state/device/slice";
+import { selectIsOnline } from "@/state/device/slice";
 import { useAppDispatch, useAppSelector, useServices } from "@/state/hooks";
-import { selectWaiting } from "@/state/sync/selectors";
+import { selectCannotSave, selectSendDelayMs, selectWaiting } from "@/state/sync/selectors";
 import { syncNow } from "@/state/sync/thunks";
 
 /** Online, work is sent in a moment. Only what takes longer than this is worth a word. */
@@ -31,10 +31,11 @@ export function WaitingNotice() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isOnline = useAppSelector(selectIsOnline);
-  const isFull = useAppSelector(selectIsStorageFull);
+  const isFull = useAppSelector(selectCannotSave);
   const { refused } = useAppSelector(selectWaiting);
   const waiting = useWaitingMessage();
-  const isStuck = useHasLasted(isOnline && waiting !== null, PATIENCE_MS);
+  const delayMs = useAppSelector(selectSendDelayMs);
+  const isStuck = useHasLasted(isOnline && waiting !== null, delayMs + PATIENCE_MS);
   const retry = (
     <Chip
       tone="card"

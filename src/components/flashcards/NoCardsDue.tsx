@@ -14,8 +14,7 @@ import {
 } from "@/components/ui";
 import { useCourseNavigation } from "@/hooks/useCourseNavigation";
 import type { Rating } from "@/rules/cardSchedule";
-import { selectDeck } from "@/state/cards/selectors";
-import { selectDueTomorrowCount } from "@/state/cards/tomorrow";
+import { selectDeck, selectDueTomorrowCount } from "@/state/cards/selectors";
 import { useAppSelector } from "@/state/hooks";
 import { selectHasLibrary } from "@/state/learner/selectors";
 

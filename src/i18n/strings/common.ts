@@ -22,6 +22,13 @@ export const common = {
     title: ["Algo salió mal", "Something went wrong"],
     message: ["Tu progreso está a salvo.", "Your progress is safe."],
   },
+  noStorage: {
+    title: ["No podemos abrir tus datos", "We can't open your data"],
+    message: [
+      "Revisa que tu dispositivo tenga espacio. En un navegador, permite que este sitio guarde datos.",
+      "Check that your device has free space. In a browser, allow this site to save data.",
+    ],
+  },
   failure: {
     offline: [
       "No hay conexión. Revisa tu internet e intenta de nuevo.",

@@ -1,10 +1,13 @@
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
 import { deckOf, dueCards, facesOf } from "@/rules/cards";
+import { dayAfter } from "@/rules/days";
 import { selectUnitSummaries } from "@/state/course/selectors";
 import { selectToday } from "@/state/device/slice";
 import { selectHasLibrary, selectLevel, selectProgressByLine } from "@/state/learner/selectors";
 import type { RootState } from "@/state/reducer";
+
+const selectSchedules = (state: RootState) => state.learner.cards;
 
 const facesOfLine = weakMapMemoize(facesOf);
 
@@ -29,15 +32,14 @@ export const selectDeck = createSelector([selectMasteredLines], (lines) =>
 
 /** Today's queue. A rated card leaves it, so the first is always the one to show. */
 export const selectDueCards = createSelector(
-  [
-    selectDeck,
-    (state: RootState) => state.learner.cards,
-    selectLevel,
-    selectToday,
-    selectHasLibrary,
-  ],
+  [selectDeck, selectSchedules, selectLevel, selectToday, selectHasLibrary],
   (deck, schedules, level, today, hasSchedules) =>
     hasSchedules ? dueCards(deck, schedules, level, today) : [],
 );
 
 export const selectDueCount = (state: RootState) => selectDueCards(state).length;
+
+export const selectDueTomorrowCount = createSelector(
+  [selectDeck, selectSchedules, selectLevel, selectToday],
+  (deck, schedules, level, today) => dueCards(deck, schedules, level, dayAfter(today, 1)).length,
+);

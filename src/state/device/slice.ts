@@ -6,7 +6,12 @@ import type { Connection } from "@/services/surroundings";
 import { deviceLoaded } from "@/state/events";
 
 type Clock = { now: string; today: string };
-type DeviceState = Clock & { preferences: Preferences; connection: Connection; isFull: boolean };
+type DeviceState = Clock & {
+  preferences: Preferences;
+  connection: Connection;
+  isFull: boolean;
+  isUnreadable: boolean;
+};
 
 export const deviceSlice = createSlice({
   name: "device",
@@ -17,6 +22,7 @@ export const deviceSlice = createSlice({
     // Until the system says otherwise: online, but not on a network fit for downloads.
     connection: "cellular",
     isFull: false,
+    isUnreadable: false,
   }),
   reducers: {
     clockTicked: (state, { payload }: PayloadAction<Clock>) => ({ ...state, ...payload }),
@@ -25,6 +31,9 @@ export const deviceSlice = createSlice({
     },
     preferencesChanged(state, { payload }: PayloadAction<Partial<Preferences>>) {
       Object.assign(state.preferences, payload);
+    },
+    readFailed(state) {
+      state.isUnreadable = true;
     },
     saveEnded(state, { payload }: PayloadAction<{ hasFailed: boolean }>) {
       state.isFull = payload.hasFailed;
@@ -40,10 +49,17 @@ export const deviceSlice = createSlice({
     selectToday: (state) => state.today,
     /** Whether the last attempt to save on the device failed. */
     selectIsStorageFull: (state) => state.isFull,
+    /** As in a browser that blocks a site's data. The app cannot run without it. */
+    selectIsStorageUnreadable: (state) => state.isUnreadable,
   },
 });
 
-export const { clockTicked, connectionChanged, preferencesChanged, saveEnded } =
+export const { clockTicked, connectionChanged, preferencesChanged, readFailed, saveEnded } =
   deviceSlice.actions;
-export const { selectPreferences, selectIsOnline, selectToday, selectIsStorageFull } =
-  deviceSlice.selectors;
+export const {
+  selectPreferences,
+  selectIsOnline,
+  selectToday,
+  selectIsStorageFull,
+  selectIsStorageUnreadable,
+} = deviceSlice.selectors;

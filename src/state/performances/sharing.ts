@@ -18,10 +18,9 @@ export const prepareShare = (performance: Performance) =>
     const part = selectCatalog(getState())?.characters.find(
       ({ id }) => id === performance.character_id,
     );
-    const folder = `${local.folder}/shared`;
-    const copy = `${folder}/${fileNameOf(["Tu Turno", title, part?.name ?? ""], "wav")}`;
+    const copy = `${local.sharedFolder}/${fileNameOf(["Tu Turno", title, part?.name ?? ""], "wav")}`;
     // On Android the receiver reads a copy after the sheet closes, so each stays until the next.
-    await local.files.remove(folder);
+    await local.files.remove(local.sharedFolder);
     await local.files.write(copy, await local.files.readBytes(original));
     return copy;
   });

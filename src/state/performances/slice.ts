@@ -8,11 +8,13 @@ type PerformancesState = {
   recitals: Record<string, Recital>;
   /** This device's uploads, by performance id. Other devices see only `saved` or `uploaded`. */
   uploading: Record<string, true>;
+  /** Performances that the device which made them has yet to upload. */
+  elsewhere: Record<string, true>;
   /** Deleted performances whose media this device has removed. */
   erased: Record<string, true>;
 };
 
-const initialState: PerformancesState = { recitals: {}, uploading: {}, erased: {} };
+const initialState: PerformancesState = { recitals: {}, uploading: {}, elsewhere: {}, erased: {} };
 
 export const performancesSlice = createSlice({
   name: "performances",
@@ -30,6 +32,9 @@ export const performancesSlice = createSlice({
     uploadEnded(state, { payload: id }: PayloadAction<string>) {
       delete state.uploading[id];
     },
+    fileIsElsewhere(state, { payload: id }: PayloadAction<string>) {
+      state.elsewhere[id] = true;
+    },
     mediaErased(state, { payload: id }: PayloadAction<string>) {
       state.erased[id] = true;
     },
@@ -41,5 +46,6 @@ export const performancesSlice = createSlice({
     }),
 });
 
-export const { recitalChanged, recitalEnded, uploadStarted, uploadEnded, mediaErased } =
+export const { recitalChanged, recitalEnded } = performancesSlice.actions;
+export const { uploadStarted, uploadEnded, fileIsElsewhere, mediaErased } =
   performancesSlice.actions;

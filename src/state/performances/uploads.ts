@@ -7,7 +7,7 @@ import { recordsArrived } from "@/state/learner/slice";
 import { commit } from "@/state/sync/outbox";
 import { accountThunk } from "@/state/thunk";
 
-import { mediaErased, uploadEnded, uploadStarted } from "./slice";
+import { fileIsElsewhere, mediaErased, uploadEnded, uploadStarted } from "./slice";
 
 /** If the account was deleted while the file travelled, the server no longer knows its key. */
 async function undoIfOrphaned({ backend, mediaStore }: Services, performance: Performance) {
@@ -22,8 +22,9 @@ const upload = (performance: Performance) =>
       const held = () => getState().learner.performances[id]!;
       const isWanted = () => held().status === "saved" && !held().deleted;
       const path = local.performancePath(id);
-      if (!services.mediaStore || !selectIsOnline(getState())) return;
-      if (!isWanted() || !(await local.files.exists(path))) return;
+      if (!services.mediaStore || !isWanted()) return;
+      if (!(await local.files.exists(path))) return void dispatch(fileIsElsewhere(id));
+      if (!selectIsOnline(getState())) return;
       dispatch(uploadStarted(id));
       try {
         // Firestore must have the key first, or deleting the account could miss the file.
@@ -46,6 +47,7 @@ const eraseMedia = ({ id, audio_url }: Performance) =>
     // Waits out an upload that is under way, however it ends.
     await session.uploads(id, async () => {}).catch(() => null);
     await local.files.remove(local.performancePath(id));
+    await local.files.remove(local.sharedFolder);
     await media.evict([audio_url]);
     if (!selectIsOnline(getState())) return;
     await mediaStore?.delete(audio_url);
@@ -67,10 +69,9 @@ export const syncPerformanceMedia = () =>
 /** How long Share waits before it goes on with the local file. The upload itself continues. */
 const SHARE_PATIENCE_MS = 8_000;
 
-/** For Share: tries the upload at once, and tells whether the performance is uploaded. */
+/** For Share: tries the upload at once, however it ends. */
 export const uploadNow = (performance: Performance) =>
-  accountThunk(async ({ dispatch, getState }) => {
+  accountThunk(async ({ dispatch }) => {
     const attempt = dispatch(upload(performance));
     await pTimeout(attempt, { milliseconds: SHARE_PATIENCE_MS }).catch(() => null);
-    return getState().learner.performances[performance.id]?.status === "uploaded";
   });

@@ -1,4 +1,5 @@
 import type { Identity } from "@/data/local";
+import { readFailed } from "@/state/device/slice";
 import { saveOrWarn } from "@/state/device/thunks";
 import { accountClosed, accountOpened } from "@/state/events";
 import { startJobs } from "@/state/sync/jobs";
@@ -44,5 +45,5 @@ export const switchAccount =
     session.turns.add(async () => {
       if (identity && identity.uid === session.account?.uid) return;
       if (session.account || !identity) await dispatch(close());
-      if (identity) await dispatch(open(identity));
+      if (identity) await dispatch(open(identity)).catch(() => dispatch(readFailed()));
     });

@@ -5,17 +5,12 @@ import { recordsChanged } from "@/state/events";
 import { recordsArrived } from "@/state/learner/slice";
 import { accountTask, accountThunk, type AppThunk } from "@/state/thunk";
 
+import { selectSendDelayMs } from "./selectors";
 import { changeRefused, changesConfirmed, outboxSaveEnded } from "./slice";
 
 /** Firestore's rules may look up only 20 documents for one transaction. */
 const BATCH_SIZE = 10;
-const SOON_MS = 300;
-/** A line's steps and a round's cards come seconds apart, so waiting lets them share writes. */
-export const UNHURRIED_MS = 45_000;
 const ECHO_MS = 2_000;
-
-const canWait = ({ kind, data }: LearnerRecord) =>
-  kind === "cards" || (kind === "progress" && !data.mastered);
 
 /** The one way to change a learner's records: show them, save them, then have them sent. */
 export const commit = (records: LearnerRecord[]) =>
@@ -27,7 +22,7 @@ export const commit = (records: LearnerRecord[]) =>
     const saving = local.outbox.save(keys.map((key) => outbox[key]!));
     const isSaved = await dispatch(saveOrWarn(saving));
     if (hasUnsaved || !isSaved) dispatch(outboxSaveEnded({ isSaved }));
-    wake("outbox", records.every(canWait) ? UNHURRIED_MS : SOON_MS);
+    wake("outbox", selectSendDelayMs(getState()));
   });
 
 const deliver = (batch: LearnerRecord[]) =>

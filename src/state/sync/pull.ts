@@ -1,6 +1,6 @@
 import { failureKindOf } from "@/data/failure";
 import { entitlementSchema, userSchema } from "@/data/learner";
-import { FOLLOWED_KINDS, type FollowedKind, type LearnerRecord } from "@/data/records";
+import { FOLLOWED_KINDS, type Cursor, type FollowedKind, type LearnerRecord } from "@/data/records";
 import { newUser } from "@/rules/learner";
 import { isSameData } from "@/rules/merge";
 import type { ChangePage } from "@/services/backend";
@@ -13,29 +13,29 @@ import { accountThunk } from "@/state/thunk";
 import { commit } from "./outbox";
 import { collectionRequested } from "./slice";
 
-const keepPages = (kind: FollowedKind, pages: ChangePage[]) =>
+const keepPages = (kind: FollowedKind, since: Cursor | undefined, pages: ChangePage[]) =>
   accountThunk(async ({ dispatch, local: { archive } }) => {
     const cursor = pages.findLast((page) => page.cursor)?.cursor;
     if (!cursor) return;
     const records = pages.flatMap((page) => page.records);
     dispatch(recordsArrived(records));
     // The cursor moves only once what lies before it is safe.
-    await dispatch(saveOrWarn(archive.add(records).then(() => archive.saveCursor(kind, cursor))));
+    const saving = archive.add(records).then(() => archive.moveCursor(kind, since, cursor));
+    await dispatch(saveOrWarn(saving));
   });
 
 const pullCollection = (kind: FollowedKind) =>
   accountThunk(async ({ dispatch, remote, local: { archive } }) => {
     dispatch(collectionRequested(kind));
+    const since = await archive.cursor(kind);
     const pages: ChangePage[] = [];
     try {
       do {
-        pages.push(
-          await remote.changes(kind, pages.at(-1)?.cursor ?? (await archive.cursor(kind))),
-        );
+        pages.push(await remote.changes(kind, pages.at(-1)?.cursor ?? since));
       } while (pages.at(-1)?.hasMore);
     } finally {
       // On a poor network, the next try goes on from here.
-      await dispatch(keepPages(kind, pages));
+      await dispatch(keepPages(kind, since, pages));
     }
   });
 

@@ -36,6 +36,7 @@ export const syncSlice = createSlice({
         delete state.outbox[recordKey(record)];
         state.written[record.kind] = true;
       }
+      state.hasUnsaved &&= Object.keys(state.outbox).length > 0;
     },
     outboxSaveEnded(state, { payload }: PayloadAction<{ isSaved: boolean }>) {
       state.hasUnsaved = !payload.isSaved;

@@ -9,3 +9,9 @@ export const syncNow =
     dispatch(refusalsCleared());
     session.account?.workers.forEach((worker) => worker.restart());
   };
+
+/** Sends what was held back for more to join it. For when the learner has left off. */
+export const sendOutbox =
+  (): AppThunk<void> =>
+  (_dispatch, _getState, { session }) =>
+    session.account?.wake("outbox");

@@ -85,11 +85,12 @@ export const histories = fc.array(
   { minLength: 5, maxLength: 30, size: "max" },
 );
 
-/** Plays a history on two phones and two accounts, lets them sync, and checks what came of it. */
-export async function playHistory(world, history) {
+/** Plays a history on two phones, or two tabs, lets them sync, and checks what came of it. */
+export async function playHistory(world, history, { inTabs = false } = {}) {
   const logins = [await world.server.newLogin("ana"), await world.server.newLogin("ben")];
   const ledgers = Object.fromEntries(logins.map(({ uid }) => [uid, newLedger()]));
-  const phones = [await signedInPhone(world, logins[0]), await signedInPhone(world, logins[0])];
+  const first = await signedInPhone(world, logins[0]);
+  const phones = [first, await (inTabs ? first.newTab() : signedInPhone(world, logins[0]))];
   const leaks = [];
   const watch = ({ store }: Phone) =>
     store.subscribe(() => leaks.push(...foreignData(store.getState())));

@@ -43,11 +43,16 @@ export function createServer() {
   /** One device's client. Like Firebase Auth, it remembers who is signed in over a restart. */
   function connect(): Backend {
     let current: Identity | null = null;
-    let listener = (_identity: Identity | null) => {};
+    const listeners: ((identity: Identity | null) => void)[] = [];
+
+    function become(identity: Identity | null) {
+      current = identity;
+      listeners.forEach((listener) => listener(identity));
+    }
 
     async function signIn(email: string, password: string) {
       if (!email.startsWith(`${password}@`)) return "wrong_credentials" as const;
-      listener((current = { uid: password, email }));
+      become({ uid: password, email });
       return null;
     }
 
@@ -98,14 +103,17 @@ export function createServer() {
       remoteFor,
       accountExists: async (uid) => !server.deleted.has(uid),
       accounts: {
-        watch: (next) => (listener = next)(current),
+        watch(listener) {
+          listeners.push(listener);
+          listener(current);
+        },
         signIn,
         signUp: signIn,
         resetPassword: async () => null,
         confirmPassword: async (password) =>
           password === current?.uid ? null : "wrong_credentials",
         async signOut(uid) {
-          if (current?.uid === uid) listener((current = null));
+          if (current?.uid === uid) become(null);
         },
       },
     };

@@ -28,3 +28,16 @@ test("what two offline tabs changed of one record all arrives after both have cl
     .poll(async () => (await admin.db.doc(`users/${uid}`).get()).data())
     .toMatchObject({ placement: "knows_some", streak_days: 1 });
 });
+
+test("a browser that blocks the site's data is told so", async ({ page }) => {
+  await page.addInitScript(() =>
+    Object.defineProperty(window, "localStorage", {
+      get() {
+        throw new DOMException("Access is denied for this document.", "SecurityError");
+      },
+    }),
+  );
+  await page.goto("/");
+  await expect(page.getByText("permite que este sitio guarde datos")).toBeVisible();
+  await Promise.all([page.waitForEvent("load"), button(page, "Reintentar").click()]);
+});
