@@ -1,5 +1,6 @@
 import path from "node:path";
 
+import { idSchema } from "@/data/basics";
 import type { Role } from "@/data/editing";
 import { KINDS } from "@/data/material";
 import type { MediaStore } from "@/services/mediaStore";
@@ -32,6 +33,7 @@ async function publishShippedCourse(email: string, mediaStore?: MediaStore) {
     mediaStore,
   });
   const notes = kept.map((document) => `Left as an editor changed it: ${document}`);
+  if (!mediaStore) notes.push("No media was uploaded, as no MediaStore is handed in.");
   return [`Records brought in: ${written.length}`, ...notes].join("\n");
 }
 
@@ -39,10 +41,9 @@ async function handOver(source: string, email: string) {
   const editorId = await editorIdOf(email);
   const kind = KINDS.find((name) => source.startsWith(`${name}/`));
   if (kind) {
-    const record = await collection(kind)
-      .doc(source.slice(kind.length + 1))
-      .get();
-    if (!record.exists) throw new Error(`There is no ${source}.`);
+    const id = idSchema.safeParse(source.slice(kind.length + 1)).data;
+    const record = id ? await collection(kind).doc(id).get() : null;
+    if (!record?.exists) throw new Error(`There is no ${source}.`);
     await record.ref.update(ownedBy(editorId));
     return `${source} now belongs to ${email}.`;
   }
