@@ -1,3 +1,4 @@
+import { ownedBy } from "../../functions/src/course/ownership";
 import { course, expect } from "../support";
 import {
   choose,
@@ -13,6 +14,7 @@ import {
   test,
   untilSaved,
 } from "../support/editor";
+import { admin } from "../support/emulators";
 import { button } from "../support/lesson";
 import { text } from "../support/screens";
 
@@ -164,6 +166,26 @@ test("exercises, words, relations and the order of lines can be edited", async (
       },
     ],
   });
+});
+
+test("edits to a unit that was handed over are discarded only after a question", async ({
+  page,
+  editor,
+}) => {
+  const draft = await seedDraft(editor);
+  const stored = admin.db.doc(`drafts/${draft.id}`);
+  await openDraft(page, editor, draft);
+  await page.context().setOffline(true);
+  await field(page, "Título en español").fill("Demasiado tarde");
+  await stored.update(ownedBy(null));
+  await page.context().setOffline(false);
+
+  await button(page, "Descartar cambios").click();
+  await expect(page.getByRole("dialog")).toContainText(draft.title_en);
+  await confirm(page, "Descartar cambios");
+  await expect(field(page, "Título en español")).toHaveValue(draft.title_es);
+  await expect(text(page, /^No tiene editor a cargo/)).toBeVisible();
+  await stored.delete();
 });
 
 test("units swap places, even where they share a number", async ({ page, editor }) => {

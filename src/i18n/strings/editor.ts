@@ -59,6 +59,10 @@ export const editor = {
       "Your device is out of space too. Don't close the app until they are saved.",
     ],
     discard: ["Descartar cambios", "Discard changes"],
+    discardQuestion: [
+      "¿Descartar tus cambios en «{{name}}»?",
+      "Discard your changes to “{{name}}”?",
+    ],
   },
   conflict: {
     title: ["Esto también cambió en otra ventana", "This was also changed in another window"],

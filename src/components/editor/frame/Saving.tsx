@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Chip, Notice, Text } from "@/components/ui";
 import type { Address } from "@/data/material";
-import { selectIsStorageFull } from "@/state/device/slice";
-import { discardEdits } from "@/state/editor/edits";
+import { selectIsOnline, selectIsStorageFull } from "@/state/device/slice";
 import {
   selectCopy,
   selectSaveFailures,
@@ -13,6 +12,8 @@ import {
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import type { RootState } from "@/state/reducer";
 import { syncNow } from "@/state/sync/thunks";
+
+import { DiscardChip } from "./DiscardChip";
 
 const WORTH_A_LOOK = ["conflict", "unsent", "filesUnsent"];
 
@@ -36,10 +37,24 @@ export function SaveStatus({ address }: { address: Address }) {
   );
 }
 
+/** Offline there is nothing to try: the connection's return sends everything. */
+export function RetryChip() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  if (!useAppSelector(selectIsOnline)) return null;
+  return (
+    <Chip
+      tone="card"
+      icon="rotate-right"
+      label={t("common.retry")}
+      onPress={() => dispatch(syncNow())}
+    />
+  );
+}
+
 /** Shows only while a save has failed. */
 export function SaveNotice() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [failed] = useAppSelector(selectSaveFailures);
   const isKept = !useAppSelector(selectIsStorageFull);
   if (!failed) return null;
@@ -51,19 +66,8 @@ export function SaveNotice() {
       title={t(`editor.save.${reason}`)}
       message={t(isKept ? "editor.save.kept" : "editor.save.notKept")}
     >
-      <Chip
-        tone="card"
-        icon="rotate-right"
-        label={t("common.retry")}
-        onPress={() => dispatch(syncNow())}
-      />
-      {failure === "denied" && (
-        <Chip
-          tone="card"
-          label={t("editor.save.discard")}
-          onPress={() => dispatch(discardEdits(address))}
-        />
-      )}
+      <RetryChip />
+      {failure === "denied" && <DiscardChip address={address} />}
     </Notice>
   );
 }

@@ -5,10 +5,10 @@ import { Chip, Notice, ProgressBar, Text } from "@/components/ui";
 import type { QueuedUpload } from "@/state/editor/slice";
 import { endUpload } from "@/state/editor/uploads";
 import { useAppDispatch } from "@/state/hooks";
-import { syncNow } from "@/state/sync/thunks";
 
 import { ChipRow } from "../form/layout";
 import { Spinner } from "../form/Spinner";
+import { RetryChip } from "../frame/Saving";
 
 /** A MediaStore does not count the bytes that it has sent, so the bar moves by steps. */
 const PERCENT = { waiting: 10, listing: 30, sending: 65 };
@@ -24,12 +24,7 @@ export function UploadProgress({ upload }: { upload: QueuedUpload }) {
         kind={isOffline ? "waiting" : "error"}
         message={t(isOffline ? "editor.upload.offline" : "editor.upload.failed")}
       >
-        <Chip
-          tone="card"
-          icon="rotate-right"
-          label={t("common.retry")}
-          onPress={() => dispatch(syncNow())}
-        />
+        <RetryChip />
         <Chip tone="card" {...cancel} />
       </Notice>
     );
