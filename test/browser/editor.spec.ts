@@ -194,7 +194,8 @@ test("pasted text is drilled and passed, and that progress outlasts edits and un
 });
 
 test("a preview is drilled and performed without touching progress", async ({ page, editor }) => {
-  const draft = await seedDraft(editor);
+  // Its level puts it last, whatever its number.
+  const draft = await seedDraft(editor, { order: 1 });
   const line = draft.lines[1];
   await openDraft(page, editor, draft);
   await button(page, /^I'm a student/).click();
@@ -204,6 +205,7 @@ test("a preview is drilled and performed without touching progress", async ({ pa
 
   await button(page, "Vista previa").click();
   const preview = page.getByRole("dialog", { name: "Vista previa" });
+  await expect(preview).toContainText(`Episodio ${course.units.length + 1} `);
   await button(page, "Saltar la presentación").click();
   await preview.getByRole("button", { name: /I'm a student/ }).click();
   await masterLine(page, { ...line, chunks: [] });
@@ -214,7 +216,7 @@ test("a preview is drilled and performed without touching progress", async ({ pa
   await savePerformance(page);
   await button(page, "Salir").click();
 
-  await expect(heading(page, "Unidad 900")).toBeVisible();
+  await expect(heading(page, "Unidad 1")).toBeVisible();
   await page.goto("/tarjetas");
   await expect(text(page, /aprende una línea/i)).toBeVisible();
   for (const kind of ["progress", "attempts", "performances"]) {

@@ -121,6 +121,7 @@ describe("a line's text", () => {
 it.each([
   [" Ana  Lo\u0301pez\n", "Ana López"],
   ["la oﬁ\u00adcina", "la oficina"],
+  ["I´m here, it`s late", "I'm here, it's late"],
   ["Programa 👩\u200d💻", "Programa 👩\u200d💻"],
 ])("%j is stored as %j", (typed, stored) => expect(plainText(typed)).toBe(stored));
 
