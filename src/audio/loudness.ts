@@ -7,12 +7,14 @@ const WAVEFORM_BARS = 36;
 const SPEECH_TARGET = 0.1;
 const PEAK_CEILING = 0.97;
 
-/** Root mean square, from 0 to 1. */
-export function levelOf(samples: Samples): number {
+export function rootMeanSquare(values: ArrayLike<number>): number {
   let sum = 0;
-  for (let i = 0; i < samples.length; i++) sum += samples[i]! * samples[i]!;
-  return samples.length === 0 ? 0 : Math.sqrt(sum / samples.length) / FULL_SCALE;
+  for (let i = 0; i < values.length; i++) sum += values[i]! * values[i]!;
+  return values.length === 0 ? 0 : Math.sqrt(sum / values.length);
 }
+
+/** From 0 to 1. */
+export const levelOf = (samples: Samples): number => rootMeanSquare(samples) / FULL_SCALE;
 
 const levelsOfParts = (samples: Samples, size: number, count: number): number[] =>
   Array.from({ length: count }, (_, i) => levelOf(samples.subarray(i * size, (i + 1) * size)));
@@ -26,9 +28,7 @@ export function frameLevels(samples: Samples): number[] {
 export function speechLevel(samples: Samples): number {
   const levels = frameLevels(samples);
   const gate = Math.max(...levels) / 10;
-  const spoken = levels.filter((level) => level > gate);
-  if (spoken.length === 0) return 0;
-  return Math.sqrt(spoken.reduce((sum, level) => sum + level * level, 0) / spoken.length);
+  return rootMeanSquare(levels.filter((level) => level > gate));
 }
 
 /** Brings speech to the loudness that every voice in the course has. */

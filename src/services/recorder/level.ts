@@ -1,7 +1,3 @@
-/** Root mean square of sound as microphones give it, between -1 and 1. */
-export const levelOfBlock = (block: Float32Array): number =>
-  Math.sqrt(block.reduce((sum, value) => sum + value * value, 0) / Math.max(1, block.length));
-
 const QUIETEST_DB = -55;
 const LOUDEST_DB = -15;
 

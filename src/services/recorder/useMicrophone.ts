@@ -7,11 +7,11 @@ import {
 import pTimeout from "p-timeout";
 import { useMemo } from "react";
 
+import { rootMeanSquare } from "@/audio/loudness";
 import { resample } from "@/audio/resample";
 import { SAMPLE_RATE } from "@/audio/samples";
 
 import { enterPlaybackMode } from "../player/audioMode";
-import { levelOfBlock } from "./level";
 import type { Capture, Microphone } from "./microphone";
 
 /** Phones hand sound over in blocks of 100 ms, and stopping drops the unfinished one. */
@@ -36,7 +36,7 @@ async function capture(stream: AudioStream, onLevel: (level: number) => void): P
     const block = new Float32Array(data);
     blocks.push(block);
     rate = sampleRate;
-    onLevel(levelOfBlock(block));
+    onLevel(rootMeanSquare(block));
     onBlock?.();
   });
 

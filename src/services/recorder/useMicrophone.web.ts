@@ -1,7 +1,7 @@
+import { rootMeanSquare } from "@/audio/loudness";
 import { resample } from "@/audio/resample";
 import { SAMPLE_RATE, type Samples } from "@/audio/samples";
 
-import { levelOfBlock } from "./level";
 import type { Capture, Microphone } from "./microphone";
 
 /** The filters made for calls fade the first syllable in and take an «s» for noise. */
@@ -30,7 +30,7 @@ function watchLevel(stream: MediaStream, onLevel: (level: number) => void): () =
   void context.resume();
   const timer = setInterval(() => {
     analyser.getFloatTimeDomainData(block);
-    onLevel(levelOfBlock(block));
+    onLevel(rootMeanSquare(block));
   }, LEVEL_EVERY_MS);
   return () => {
     clearInterval(timer);
