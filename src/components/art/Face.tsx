@@ -3,10 +3,12 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { Icon } from "@/components/ui";
+import type { MediaKey } from "@/data/basics";
 import type { Mood } from "@/data/line";
 import { useMediaSource } from "@/hooks/useMediaSource";
 import { useColors } from "@/theme";
 
+import { bundledMedia } from "../../../content/built/bundled";
 import { isDrawn, type Person } from "./person";
 
 export type Props = {
@@ -18,17 +20,31 @@ export type Props = {
   silhouette?: boolean;
 };
 
+type Look = Pick<Props, "size" | "silhouette"> & { mirrored?: boolean };
+
 /** A person's bare picture. Their name always stands nearby, so it is decoration. */
-export const Face = memo(function Face({ person, size, mood, facingLeft, silhouette }: Props) {
-  const colors = useColors();
-  const source = useMediaSource((mood && person.mood_photo_urls[mood]) ?? person.photo_url);
+export function Face({ person, size, mood, facingLeft, silhouette }: Props) {
+  const key = (mood && person.mood_photo_urls[mood]) ?? person.photo_url;
+  const look = { size, silhouette, mirrored: facingLeft && isDrawn(person) };
+  if (key && !(key in bundledMedia)) return <FetchedPicture mediaKey={key} {...look} />;
+  return <Picture source={key ? bundledMedia[key] : undefined} {...look} />;
+}
+
+function FetchedPicture({ mediaKey, ...look }: Look & { mediaKey: MediaKey }) {
+  return <Picture source={useMediaSource(mediaKey).value} {...look} />;
+}
+
+// In a browser, each further render of an `Image` forces a layout of the page.
+const Picture = memo(function Picture(props: Look & { source: number | string | undefined }) {
+  const { source, size, silhouette, mirrored } = props;
+  const { outline } = useColors();
   if (!source) return <Icon name="user" size={size / 2.5} color="lineArt" />;
   return (
     <Image
       alt=""
       source={source}
-      tintColor={silhouette ? colors.outline : undefined}
-      style={[{ width: size, height: size }, facingLeft && isDrawn(person) && styles.mirrored]}
+      tintColor={silhouette ? outline : undefined}
+      style={[{ width: size, height: size }, mirrored && styles.mirrored]}
     />
   );
 });

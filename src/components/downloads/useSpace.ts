@@ -1,14 +1,10 @@
-import { useEffect, useState } from "react";
-
-import { failureKindOf, type FailureKind } from "@/data/failure";
+import { useLoaded } from "@/hooks/useLoaded";
 import { useTask } from "@/hooks/useTask";
 import { selectUnitSummaries } from "@/state/course/selectors";
 import { selectIsDownloaded } from "@/state/downloads/selectors";
 import { freeSpace, measureSpace, removeDownloads } from "@/state/downloads/thunks";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import type { RootState } from "@/state/reducer";
-
-type Measurement = { space?: { downloads: number; recordings: number }; failure?: FailureKind };
 
 const selectDownloadedCount = (state: RootState) =>
   selectUnitSummaries(state).filter(({ id }) => selectIsDownloaded(state, id)).length;
@@ -17,25 +13,14 @@ const selectDownloadedCount = (state: RootState) =>
 export function useSpace() {
   const dispatch = useAppDispatch();
   const downloadedCount = useAppSelector(selectDownloadedCount);
-  const [measured, setMeasured] = useState<Measurement>({});
   const { run, isBusy, failure } = useTask((unitId?: string) =>
     dispatch(unitId ? removeDownloads([unitId]) : freeSpace()),
   );
-
-  useEffect(() => {
-    if (isBusy) return;
-    let isCurrent = true;
-    dispatch(measureSpace()).then(
-      (space) => isCurrent && setMeasured({ space }),
-      (error) => isCurrent && setMeasured({ failure: failureKindOf(error) }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [dispatch, downloadedCount, isBusy]);
+  const measure = async () => (isBusy ? undefined : dispatch(measureSpace()));
+  const measured = useLoaded(measure, isBusy, downloadedCount);
 
   return {
-    space: measured.space,
+    space: measured.value,
     failure: failure ?? measured.failure,
     isFreeing: isBusy,
     /** Frees one unit's space, or without an id all that can be fetched again. */

@@ -1,5 +1,3 @@
-import { useCallback } from "react";
-
 import { coachClip } from "@/components/audio/lineClips";
 import { Failure } from "@/data/failure";
 import type { Line } from "@/data/line";
@@ -25,12 +23,11 @@ function cutFrom(line: Line, word: Word) {
 export function useWordSound(word: Word) {
   const dispatch = useAppDispatch();
   const { media } = useServices();
-  const load = useCallback(async () => {
+  return useLoaded(async () => {
     const sound = word.audio_url
       ? { key: word.audio_url }
       : cutFrom(await dispatch(loadLineOfWord(word)), word);
     if ("key" in sound) await media.keep(sound.key);
     return sound;
-  }, [dispatch, media, word]);
-  return useLoaded(load);
+  }, word.id);
 }

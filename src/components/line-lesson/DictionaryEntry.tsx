@@ -1,4 +1,3 @@
-import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -15,9 +14,7 @@ import { space } from "@/theme";
 export function DictionaryEntry({ word, gloss }: { word: string; gloss: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { value, failure, retry } = useLoaded(
-    useCallback(() => dispatch(lookUpWord(word)), [dispatch, word]),
-  );
+  const { value, failure, retry } = useLoaded(() => dispatch(lookUpWord(word)), word);
 
   if (failure) {
     return (

@@ -6,11 +6,10 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Chip, Notice } from "@/components/ui";
 import type { MediaKey } from "@/data/basics";
-import { useLoaded } from "@/hooks/useLoaded";
+import { useMediaSource } from "@/hooks/useMediaSource";
 import { usePlayer } from "@/hooks/usePlayer";
 import { usePresence } from "@/hooks/usePresence";
 import { PATIENCE_MS } from "@/services/player/playback";
-import { useServices } from "@/state/hooks";
 import { radius, useColors } from "@/theme";
 
 type Props = { mediaKey: MediaKey; label: string; playsAtOnce?: boolean };
@@ -18,8 +17,7 @@ type Props = { mediaKey: MediaKey; label: string; playsAtOnce?: boolean };
 export function LessonVideo({ mediaKey, label, playsAtOnce = false }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { media } = useServices();
-  const source = useLoaded(useCallback(() => media.source(mediaKey), [media, mediaKey]));
+  const source = useMediaSource(mediaKey);
   const [status, setStatus] = useState<"loading" | "ready" | "failed">("loading");
 
   useEffect(() => {

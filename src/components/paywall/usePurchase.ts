@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 
 import { useLoaded } from "@/hooks/useLoaded";
 import { useTask } from "@/hooks/useTask";
@@ -18,9 +18,7 @@ export function usePurchase() {
   const isOnline = useAppSelector(selectIsOnline);
   const earlier = useAppSelector(selectEarlierPurchase);
   const [latest, setLatest] = useState<{ deal: Deal; outcome?: PurchaseOutcome }>();
-  const price = useLoaded(
-    useCallback(async () => (isOnline ? billing?.getPrice() : undefined), [billing, isOnline]),
-  );
+  const price = useLoaded(async () => (isOnline ? billing?.getPrice() : undefined), isOnline);
   const { run, isBusy } = useTask(async (deal: Deal) => {
     setLatest({ deal });
     const outcome = await dispatch(DEALS[deal]());
