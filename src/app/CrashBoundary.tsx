@@ -1,9 +1,10 @@
 import { Component, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 
 import { Button, IconBadge, Message } from "@/components/ui";
-import { space, useColors } from "@/theme";
+import { size, space, useColors } from "@/theme";
 
 /** Turns a fault in a screen into a way back, in place of a closed app. */
 export class CrashBoundary extends Component<{ children: ReactNode }> {
@@ -11,25 +12,34 @@ export class CrashBoundary extends Component<{ children: ReactNode }> {
 
   static getDerivedStateFromError = () => ({ hasCrashed: true });
 
+  startAgain = () => {
+    // A browser would otherwise open the very screen that failed.
+    if (Platform.OS === "web") history.replaceState(null, "", "/");
+    this.setState({ hasCrashed: false });
+  };
+
   render() {
-    if (!this.state.hasCrashed) return this.props.children;
-    return <Crashed onRetry={() => this.setState({ hasCrashed: false })} />;
+    return this.state.hasCrashed ? <Crashed onRetry={this.startAgain} /> : this.props.children;
   }
 }
 
 function Crashed({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   return (
-    <View style={[styles.page, { backgroundColor: useColors().page }]}>
-      <Message
-        picture={<IconBadge icon="triangle-exclamation" size={96} />}
-        title={t("common.crash.title")}
-        message={t("common.crash.message")}
-      >
+    <SafeAreaView style={[styles.page, { backgroundColor: useColors().page }]}>
+      <View role="main" style={styles.column}>
+        <Message
+          picture={<IconBadge icon="triangle-exclamation" size={96} />}
+          title={t("common.crash.title")}
+          message={t("common.crash.message")}
+        />
         <Button label={t("common.retry")} onPress={onRetry} />
-      </Message>
-    </View>
+      </View>
+    </SafeAreaView>
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, padding: space.lg } });
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: "center" },
+  column: { flex: 1, width: "100%", maxWidth: size.column, padding: space.lg },
+});
