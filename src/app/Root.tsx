@@ -1,7 +1,6 @@
 import { BricolageGrotesque_800ExtraBold } from "@expo-google-fonts/bricolage-grotesque/800ExtraBold";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import FontAwesome6 from "@expo/vector-icons/FontAwesome6";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useFonts } from "expo-font";
 import { hide as hideSplash } from "expo-splash-screen";
@@ -9,6 +8,7 @@ import { memo, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
+import { ICON_FONT } from "@/components/ui/Icon";
 import { selectPreferences } from "@/state/device/slice";
 import { useAppSelector } from "@/state/hooks";
 import { selectSessionStatus } from "@/state/session/selectors";
@@ -21,8 +21,7 @@ const FONT_FILES = {
   [fonts.display]: BricolageGrotesque_800ExtraBold,
   [fonts.regular]: Inter_400Regular,
   [fonts.strong]: Inter_600SemiBold,
-  // Otherwise each icon would load it, and be drawn twice.
-  ...FontAwesome6.StyledIconSet("solid").font,
+  ...ICON_FONT,
 };
 
 export function Root() {

@@ -1,25 +1,14 @@
-import { RadioPlayScreen } from "@/components/dialogue/RadioPlayScreen";
-import { DownloadsScreen } from "@/components/downloads/DownloadsScreen";
-import { CardsScreen } from "@/components/flashcards/CardsScreen";
+import { useEffect } from "react";
+
 import { LateScores } from "@/components/late-scores/LateScores";
-import { PaywallScreen } from "@/components/paywall/PaywallScreen";
-import { LevelUpScreen } from "@/components/perform/LevelUpScreen";
-import { DeleteAccountScreen } from "@/components/profile/DeleteAccountScreen";
-import { PerformancesScreen } from "@/components/profile/PerformancesScreen";
-import { ProfileScreen } from "@/components/profile/ProfileScreen";
-import { AboutScreen } from "@/components/settings/AboutScreen";
-import { LicencesScreen } from "@/components/settings/LicencesScreen";
-import { PrivacyScreen } from "@/components/settings/PrivacyScreen";
-import { ArrivingScreen } from "@/components/sign-in/ArrivingScreen";
-import { CredentialsScreen } from "@/components/sign-in/CredentialsScreen";
-import { PlacementScreen } from "@/components/sign-in/PlacementScreen";
-import { ResetPasswordScreen } from "@/components/sign-in/ResetPasswordScreen";
-import { WelcomeScreen } from "@/components/sign-in/WelcomeScreen";
+import { afterPaint } from "@/services/afterPaint";
 import { useAppSelector } from "@/state/hooks";
 import { selectPlacement } from "@/state/learner/selectors";
 import type { RootState } from "@/state/reducer";
 import { selectSessionStatus } from "@/state/session/selectors";
 
+import { covering } from "./covering";
+import { later, loadLaterScreens } from "./later";
 import { Stack, unitScreens } from "./Stack";
 import { Tabs } from "./Tabs";
 
@@ -27,30 +16,30 @@ const SCREENS = {
   visitor: (
     // Its own key, or signing out on the privacy page would leave only that page open.
     <Stack.Group navigationKey="visitor">
-      <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
-      <Stack.Screen name="SignUp" getComponent={() => CredentialsScreen} />
-      <Stack.Screen name="SignIn" getComponent={() => CredentialsScreen} />
-      <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
-      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      <Stack.Screen name="Welcome" getComponent={later("WelcomeScreen")} />
+      <Stack.Screen name="SignUp" getComponent={later("CredentialsScreen")} />
+      <Stack.Screen name="SignIn" getComponent={later("CredentialsScreen")} />
+      <Stack.Screen name="ResetPassword" getComponent={later("ResetPasswordScreen")} />
+      <Stack.Screen name="Privacy" getComponent={later("PrivacyScreen")} />
     </Stack.Group>
   ),
-  arriving: <Stack.Screen name="Arriving" getComponent={() => ArrivingScreen} />,
-  newcomer: <Stack.Screen name="Placement" getComponent={() => PlacementScreen} />,
+  arriving: <Stack.Screen name="Arriving" getComponent={later("ArrivingScreen")} />,
+  newcomer: <Stack.Screen name="Placement" getComponent={later("PlacementScreen")} />,
   learner: (
     <Stack.Group>
-      <Stack.Screen name="Tabs" getComponent={() => Tabs} />
+      <Stack.Screen name="Tabs" component={Tabs} />
       {unitScreens}
-      <Stack.Screen name="RadioPlay" getComponent={() => RadioPlayScreen} />
-      <Stack.Screen name="LevelUp" getComponent={() => LevelUpScreen} />
-      <Stack.Screen name="Cards" getComponent={() => CardsScreen} />
-      <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
-      <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
-      <Stack.Screen name="Performances" getComponent={() => PerformancesScreen} />
-      <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
-      <Stack.Screen name="Downloads" getComponent={() => DownloadsScreen} />
-      <Stack.Screen name="About" getComponent={() => AboutScreen} />
-      <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
-      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      <Stack.Screen name="RadioPlay" getComponent={later("RadioPlayScreen")} />
+      <Stack.Screen name="LevelUp" getComponent={later("LevelUpScreen")} />
+      <Stack.Screen name="Cards" getComponent={later("CardsScreen")} />
+      <Stack.Screen name="Paywall" getComponent={later("PaywallScreen")} />
+      <Stack.Screen name="Profile" getComponent={later("ProfileScreen")} />
+      <Stack.Screen name="Performances" getComponent={later("PerformancesScreen")} />
+      <Stack.Screen name="DeleteAccount" getComponent={later("DeleteAccountScreen")} />
+      <Stack.Screen name="Downloads" getComponent={later("DownloadsScreen")} />
+      <Stack.Screen name="About" getComponent={later("AboutScreen")} />
+      <Stack.Screen name="Licences" getComponent={later("LicencesScreen")} />
+      <Stack.Screen name="Privacy" getComponent={later("PrivacyScreen")} />
     </Stack.Group>
   ),
 };
@@ -64,9 +53,15 @@ function selectAudience(state: RootState): keyof typeof SCREENS {
 
 export function RootStack() {
   const audience = useAppSelector(selectAudience);
+  useEffect(() => afterPaint(loadLaterScreens), []);
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>{SCREENS[audience]}</Stack.Navigator>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, presentation: covering.presentation }}
+        screenLayout={covering.screenLayout}
+      >
+        {SCREENS[audience]}
+      </Stack.Navigator>
       {audience === "learner" && <LateScores />}
     </>
   );

@@ -1,12 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
-import { CharacterScreen } from "@/components/cast/CharacterScreen";
-import { DialogueScreen } from "@/components/dialogue/DialogueScreen";
-import { LessonScreen } from "@/components/line-lesson/LessonScreen";
-import { PerformanceScreen } from "@/components/perform/PerformanceScreen";
-import { PerformScreen } from "@/components/perform/PerformScreen";
-import { UnitScreen } from "@/components/unit/UnitScreen";
-
+import { later } from "./later";
 import type { Routes } from "./routes";
 
 export const Stack = createNativeStackNavigator<Routes>();
@@ -14,13 +8,13 @@ export const Stack = createNativeStackNavigator<Routes>();
 /** The screens of one unit, which an editor's preview shows too. */
 export const unitScreens = (
   <Stack.Group>
-    <Stack.Screen name="Unit" getComponent={() => UnitScreen} />
-    <Stack.Screen name="Character" getComponent={() => CharacterScreen} />
+    <Stack.Screen name="Unit" getComponent={later("UnitScreen")} />
+    <Stack.Screen name="Character" getComponent={later("CharacterScreen")} />
     <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
-      <Stack.Screen name="Dialogue" getComponent={() => DialogueScreen} />
-      <Stack.Screen name="Lesson" getComponent={() => LessonScreen} />
-      <Stack.Screen name="Perform" getComponent={() => PerformScreen} />
-      <Stack.Screen name="Performance" getComponent={() => PerformanceScreen} />
+      <Stack.Screen name="Dialogue" getComponent={later("DialogueScreen")} />
+      <Stack.Screen name="Lesson" getComponent={later("LessonScreen")} />
+      <Stack.Screen name="Perform" getComponent={later("PerformScreen")} />
+      <Stack.Screen name="Performance" getComponent={later("PerformanceScreen")} />
     </Stack.Group>
   </Stack.Group>
 );

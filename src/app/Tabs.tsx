@@ -1,17 +1,22 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { CastScreen } from "@/components/cast/CastScreen";
 import { CourseMapScreen } from "@/components/course-map/CourseMapScreen";
 import { EDITOR_STORY_ORDER, EditorTab } from "@/components/editor/EditorTab";
-import { SettingsScreen } from "@/components/settings/SettingsScreen";
 import { Icon, type IconName } from "@/components/ui";
 import { useAppSelector } from "@/state/hooks";
 import { selectIsEditor } from "@/state/session/selectors";
 import { fonts, size, Theme, useColors, useLook } from "@/theme";
 import { colorsFor } from "@/theme/colors";
 
+import { covering } from "./covering";
+import { later } from "./later";
 import type { TabRoutes } from "./routes";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -25,6 +30,12 @@ const tab = (title: string, icon: IconName, storyOrder?: number) => ({
   ),
 });
 
+const tabBar = (props: BottomTabBarProps) => (
+  <View role="navigation">
+    <BottomTabBar {...props} />
+  </View>
+);
+
 export function Tabs() {
   const { t } = useTranslation();
   const colors = useColors();
@@ -33,6 +44,8 @@ export function Tabs() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      tabBar={tabBar}
+      screenLayout={covering.screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
@@ -52,23 +65,23 @@ export function Tabs() {
     >
       <Tab.Screen
         name="Course"
-        getComponent={() => CourseMapScreen}
+        component={CourseMapScreen}
         options={tab(t("common.tabs.course"), "route")}
       />
       <Tab.Screen
         name="Cast"
-        getComponent={() => CastScreen}
+        getComponent={later("CastScreen")}
         options={tab(t("common.tabs.cast"), "user-group")}
       />
       <Tab.Screen
         name="Settings"
-        getComponent={() => SettingsScreen}
+        getComponent={later("SettingsScreen")}
         options={tab(t("common.tabs.settings"), "gear")}
       />
       {isEditor && (
         <Tab.Screen
           name="Editor"
-          getComponent={() => EditorTab}
+          component={EditorTab}
           options={{
             ...tab(t("common.tabs.editor"), "pen", EDITOR_STORY_ORDER),
             tabBarActiveTintColor: editorColors.meter,

@@ -1,12 +1,7 @@
-import { memo } from "react";
-
 import { Waveform } from "@/components/ui";
 import { usePosition } from "@/hooks/usePlayer";
 import type { Sound } from "@/services/player/sound";
 import type { ColorName } from "@/theme";
-
-/** Its dozens of bars would otherwise render again between a take and its score. */
-const Bars = memo(Waveform);
 
 type Props = { sound: Sound; peaks: number[]; durationMs: number; color?: ColorName };
 
@@ -15,5 +10,7 @@ export function SoundWave({ sound, peaks, durationMs, color }: Props) {
   const barsHeard = usePosition(sound, (ms) =>
     Math.ceil(((ms - (sound.span?.start_ms ?? 0)) / durationMs) * peaks.length),
   );
-  return <Bars peaks={peaks} color={color} played={(barsHeard ?? peaks.length) / peaks.length} />;
+  return (
+    <Waveform peaks={peaks} color={color} played={(barsHeard ?? peaks.length) / peaks.length} />
+  );
 }

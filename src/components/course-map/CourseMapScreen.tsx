@@ -35,7 +35,7 @@ export function CourseMapScreen() {
         renderItem={renderChapter}
         initialNumToRender={1}
         maxToRenderPerBatch={1}
-        windowSize={5}
+        windowSize={3}
         ListHeaderComponent={chapters.length > 0 ? MapHeader : null}
         ListEmptyComponent={<EmptyMap />}
         contentContainerStyle={styles.list}

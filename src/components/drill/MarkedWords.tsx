@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   words: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -space.xs },
   word: {
     maxWidth: "100%",
-    minWidth: space.xl,
+    minWidth: size.target - space.xs,
     minHeight: size.target,
     alignItems: "center",
     justifyContent: "center",

@@ -18,6 +18,7 @@ import {
   type Drill,
   type DrillStep,
 } from "@/rules/drill";
+import { afterPaint } from "@/services/afterPaint";
 import { haptics } from "@/services/haptics";
 import { useAppDispatch } from "@/state/hooks";
 import { submitTake } from "@/state/takes/thunks";
@@ -91,7 +92,7 @@ export function useDrill({ unit, line, from, onDone }: DrillRun) {
   useSavedPlace(line, "drill", drill.index);
 
   const onStep = useEffectEvent(() => void play(coach.sound));
-  useEffect(() => onStep(), [session.stepTurn]);
+  useEffect(() => afterPaint(onStep), [session.stepTurn]);
 
   // Listening or speaking again holds the step for as long as it lasts.
   const isAtRest = useIsFocused() && !isSounding && recorder.phase === "idle";

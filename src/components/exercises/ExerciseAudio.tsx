@@ -9,6 +9,7 @@ import { SoundWave } from "@/components/audio/SoundWave";
 import { Card } from "@/components/ui";
 import type { Exercise, Line } from "@/data/line";
 import { usePlayer } from "@/hooks/usePlayer";
+import { afterPaint } from "@/services/afterPaint";
 import { space } from "@/theme";
 
 export function ExerciseAudio({ exercise, line }: { exercise: Exercise; line: Line }) {
@@ -16,7 +17,7 @@ export function ExerciseAudio({ exercise, line }: { exercise: Exercise; line: Li
   const { play } = usePlayer();
   const clip = useMemo(() => exerciseClip(exercise, line), [exercise, line]);
 
-  useEffect(() => void play(clip.sound), [play, clip]);
+  useEffect(() => afterPaint(() => play(clip.sound)), [play, clip]);
 
   return (
     <Card style={styles.card}>

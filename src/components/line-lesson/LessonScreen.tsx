@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import type { ScreenProps } from "@/app/routes";
 import { WithUnit } from "@/components/unit/WithUnit";
+import { afterPaint } from "@/services/afterPaint";
 import { useAppDispatch } from "@/state/hooks";
 import { warmScorer } from "@/state/takes/thunks";
 
@@ -14,7 +15,7 @@ export function LessonScreen({ route, navigation }: ScreenProps<"Lesson">) {
   const [sitting, setSitting] = useState<Sitting>({ canSpeak: true, canListen: true, seen: [] });
   const changeSitting = (change: Partial<Sitting>) => setSitting((now) => ({ ...now, ...change }));
 
-  useEffect(() => void dispatch(warmScorer()), [dispatch]);
+  useEffect(() => afterPaint(() => dispatch(warmScorer())), [dispatch]);
 
   function openLine(id: string) {
     changeSitting({ seen: [...sitting.seen, lineId] });

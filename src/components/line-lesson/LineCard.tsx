@@ -11,6 +11,7 @@ import { Card, Text } from "@/components/ui";
 import type { Line } from "@/data/line";
 import { useCharacter } from "@/hooks/useCharacter";
 import { usePlayer } from "@/hooks/usePlayer";
+import { afterPaint } from "@/services/afterPaint";
 import { space } from "@/theme";
 
 import { useLineVariant } from "./useLineVariant";
@@ -25,7 +26,7 @@ export function LineCard({ line, playsAtOnce }: { line: Line; playsAtOnce: boole
   const { sound, spans } = isPlaying(coach.sound) ? coach : character;
 
   useEffect(() => {
-    if (playsAtOnce) void play({ key: line.character_audio_url });
+    if (playsAtOnce) return afterPaint(() => play({ key: line.character_audio_url }));
   }, [line.character_audio_url, play, playsAtOnce]);
 
   return (

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 
 import type { Line } from "@/data/line";
 import type { Place } from "@/data/local";
+import { afterPaint } from "@/services/afterPaint";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { selectLineProgress } from "@/state/learner/selectors";
 import { savePlace } from "@/state/learner/thunks";
@@ -11,6 +12,7 @@ export function useSavedPlace({ id, unit_id }: Line, stage: Place["stage"], step
   const dispatch = useAppDispatch();
   const isMastered = useAppSelector((state) => selectLineProgress(state, id)?.mastered ?? false);
   useEffect(() => {
-    if (!isMastered) void dispatch(savePlace(unit_id, { line_id: id, stage, step }));
+    if (isMastered) return;
+    return afterPaint(() => dispatch(savePlace(unit_id, { line_id: id, stage, step })));
   }, [dispatch, id, isMastered, stage, step, unit_id]);
 }

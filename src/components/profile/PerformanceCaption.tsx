@@ -7,13 +7,12 @@ import { useCharacter } from "@/hooks/useCharacter";
 import { selectIsOnline } from "@/state/device/slice";
 import { useAppSelector, useServices } from "@/state/hooks";
 
-function useStatusText({ status }: Performance): string {
-  const { t } = useTranslation();
+function useStatusKey({ status }: Performance) {
   const { mediaStore } = useServices();
   const isOnline = useAppSelector(selectIsOnline);
-  if (status === "saved" && !mediaStore) return t("profile.performances.notUploaded");
-  if (status === "saved" && !isOnline) return t("profile.performances.uploadsLater");
-  return t(`perform.status.${status}`);
+  if (status === "saved" && !mediaStore) return "profile.performances.notUploaded";
+  if (status === "saved" && !isOnline) return "profile.performances.uploadsLater";
+  return `perform.status.${status}` as const;
 }
 
 type Props = { performance: Performance; title: string };
@@ -21,7 +20,7 @@ type Props = { performance: Performance; title: string };
 export function PerformanceCaption({ performance, title }: Props) {
   const { t, i18n } = useTranslation();
   const { name } = useCharacter(performance.character_id);
-  const status = useStatusText(performance);
+  const status = t(useStatusKey(performance));
   const time = formatDuration(performance.duration_s * 1000);
   const day = new Date(performance.created_at).toLocaleDateString(i18n.language, {
     day: "numeric",
@@ -33,10 +32,7 @@ export function PerformanceCaption({ performance, title }: Props) {
         {title}
       </Text>
       <Text variant="small" color="muted">
-        {t("profile.performances.part", { name, time })}
-      </Text>
-      <Text variant="small" color="muted">
-        {day} · {status}
+        {`${t("profile.performances.part", { name, time })}\n${day} · ${status}`}
       </Text>
     </>
   );

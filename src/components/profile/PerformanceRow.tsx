@@ -1,6 +1,6 @@
-import { memo, useState, type ComponentProps } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { ConfirmSheet, FailureNotice, IconButton, Notice } from "@/components/ui";
 import type { Performance } from "@/data/learner";
@@ -8,7 +8,7 @@ import { useShare } from "@/hooks/useShare";
 import { selectUnitSummary } from "@/state/course/selectors";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { deletePerformance } from "@/state/performances/thunks";
-import { size, space, useColors, useIsCramped } from "@/theme";
+import { size, space, useIsCramped } from "@/theme";
 
 import { PerformanceCaption } from "./PerformanceCaption";
 import { usePerformancePlayer } from "./usePerformancePlayer";
@@ -28,22 +28,22 @@ export const PerformanceRow = memo(function PerformanceRow({ performance }: Prop
   return (
     <View role="group" aria-label={title} style={styles.performance}>
       <View style={styles.row}>
-        <TaskButton
+        <IconButton
           icon={action}
           tone={player.isPlaying ? "primary" : "soft"}
           label={t(`profile.performances.${action}`, { title })}
-          isBusy={player.isBusy}
+          busy={player.isBusy}
           onPress={player.toggle}
         />
         <View style={[styles.caption, isCramped && styles.wide]}>
           <PerformanceCaption performance={performance} title={title} />
         </View>
         <View style={styles.actions}>
-          <TaskButton
+          <IconButton
             icon="share-nodes"
             tone="quiet"
             label={t("profile.performances.share", { title })}
-            isBusy={share.isBusy}
+            busy={share.isBusy}
             onPress={share.run}
           />
           <DeleteButton performance={performance} title={title} />
@@ -57,29 +57,6 @@ export const PerformanceRow = memo(function PerformanceRow({ performance }: Prop
     </View>
   );
 });
-
-/** The button stays under its spinner, so that it keeps the keyboard's focus. */
-function TaskButton({
-  isBusy,
-  ...button
-}: ComponentProps<typeof IconButton> & { isBusy: boolean }) {
-  const { t } = useTranslation();
-  const { accent } = useColors();
-  return (
-    <View>
-      <View style={isBusy && styles.unseen}>
-        <IconButton {...button} />
-      </View>
-      {isBusy && (
-        <ActivityIndicator
-          aria-label={t("common.loading")}
-          color={accent}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
-  );
-}
 
 function DeleteButton({ performance, title }: Props & { title: string }) {
   const { t } = useTranslation();
@@ -112,5 +89,4 @@ const styles = StyleSheet.create({
   caption: { flexGrow: 1, flexBasis: 2 * size.target, paddingLeft: space.md },
   wide: { flexBasis: "75%" },
   actions: { flexDirection: "row", marginLeft: "auto", marginRight: -space.sm },
-  unseen: { opacity: 0 },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { Screen, StatTiles, TopBar } from "@/components/ui";
+import { BelowTheFold, Screen, StatTiles, TopBar } from "@/components/ui";
 import { useAppSelector } from "@/state/hooks";
 import { selectLevel, selectProgressByLine, selectStreak } from "@/state/learner/selectors";
 
@@ -25,7 +25,9 @@ export function ProfileScreen() {
       />
       <Week />
       <LatestPerformances />
-      <AccountCard />
+      <BelowTheFold>
+        <AccountCard />
+      </BelowTheFold>
     </Screen>
   );
 }

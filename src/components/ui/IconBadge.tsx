@@ -1,18 +1,31 @@
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { radius } from "@/theme";
+import { radius, useColors } from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { useTone, type Tone } from "./tones";
 
-export type Props = { icon: IconName; tone?: Tone; size?: number; disabled?: boolean };
+export type Props = {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+  disabled?: boolean;
+  /** Shows a spinner in the icon's place. */
+  busy?: boolean;
+};
 
 /** An icon in a circle. */
-export function IconBadge({ icon, tone = "soft", size = 48, disabled }: Props) {
+export function IconBadge({ icon, tone = "soft", size = 48, disabled, busy }: Props) {
+  const colors = useColors();
   const { fill, ink } = useTone(tone, disabled);
+  const iconSize = Math.max(12, Math.round(size * (fill ? 0.38 : 0.42)));
   return (
     <View style={[styles.circle, fill, { width: size, height: size }]}>
-      <Icon name={icon} color={ink} size={Math.max(12, Math.round(size * (fill ? 0.38 : 0.42)))} />
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        <Icon name={icon} color={ink} size={iconSize} />
+      )}
     </View>
   );
 }

@@ -11,6 +11,7 @@ export function IconButton({ label, onPress, tone = "plain", ...badge }: Props) 
   return (
     <Touchable
       aria-label={label}
+      aria-busy={badge.busy}
       disabled={badge.disabled}
       onPress={() => onPress()}
       style={styles.target}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -14,7 +15,7 @@ type Props = {
   countHidden?: boolean;
 };
 
-export function StepBar({ step, total, done = step - 1, countHidden }: Props) {
+export const StepBar = memo(function StepBar({ step, total, done = step - 1, countHidden }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -40,7 +41,7 @@ export function StepBar({ step, total, done = step - 1, countHidden }: Props) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", alignItems: "center", gap: space.xs },

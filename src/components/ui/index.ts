@@ -1,4 +1,5 @@
 export { Announced } from "./Announced";
+export { BelowTheFold } from "./BelowTheFold";
 export { Button } from "./Button";
 export { Card, Divider, ListCard } from "./Card";
 export { Chip } from "./Chip";

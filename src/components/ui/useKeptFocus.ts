@@ -3,8 +3,8 @@ import { Platform, type View } from "react-native";
 
 const canHoldFocus = (target: unknown): target is HTMLElement =>
   target instanceof HTMLElement &&
-  target.offsetParent !== null &&
-  !target.matches(":disabled, [inert], [inert] *");
+  !target.matches("body, :disabled, [inert], [inert] *") &&
+  target.offsetParent !== null;
 
 /** Going back into a field would bring up the keyboard unasked. */
 const canRegainFocus = (target: unknown): target is HTMLElement =>
@@ -28,10 +28,7 @@ export function useKeptFocus(isInFront: boolean) {
 
   useEffect(() => {
     const screen: unknown = ref.current;
-    if (Platform.OS !== "web" || !(screen instanceof HTMLElement)) return;
-    // A tab that is not open still lies behind the one that is.
-    screen.inert = !isInFront;
-    if (!isInFront) return;
+    if (!isInFront || Platform.OS !== "web" || !(screen instanceof HTMLElement)) return;
 
     const restore = () => {
       if (canHoldFocus(document.activeElement)) return;

@@ -6,7 +6,8 @@ import { Avatar } from "@/components/art/Avatar";
 import { Chip, IconBadge, ListCard, Row } from "@/components/ui";
 import type { Line } from "@/data/line";
 import type { Unit } from "@/data/unit";
-import { useCharacters } from "@/hooks/useCourse";
+import { useCharacter } from "@/hooks/useCharacter";
+import { useIsPainted } from "@/hooks/useIsPainted";
 import { selectResumePlace } from "@/state/course/resume";
 import { useAppSelector } from "@/state/hooks";
 import { selectLineProgress } from "@/state/learner/selectors";
@@ -15,26 +16,30 @@ import { selectIsAwaitingScore } from "@/state/takes/selectors";
 import { radius, useColors, useIsCramped } from "@/theme";
 
 const MARK = 24;
+/** No more fit on a phone under the scene, so the rest can follow a frame later. */
+const FIRST_ROWS = 4;
 
 export function LineList({ unit }: { unit: Unit }) {
-  const navigation = useNavigation();
-  const characters = useCharacters(unit.character_ids);
+  const lines = useIsPainted() ? unit.lines : unit.lines.slice(0, FIRST_ROWS);
   return (
     <ListCard>
-      {unit.lines.map((line) => {
-        const speaker = characters.find(({ id }) => id === line.character_id);
-        return (
-          <Row
-            key={line.id}
-            title={line.text_en}
-            english
-            leading={speaker && <Avatar person={speaker} mood={line.mood} size={34} />}
-            trailing={<MasteryMark line={line} />}
-            onPress={() => navigation.navigate("Lesson", { unitId: unit.id, lineId: line.id })}
-          />
-        );
-      })}
+      {lines.map((line) => (
+        <LineRow key={line.id} line={line} />
+      ))}
     </ListCard>
+  );
+}
+
+function LineRow({ line }: { line: Line }) {
+  const navigation = useNavigation();
+  return (
+    <Row
+      title={line.text_en}
+      english
+      leading={<Avatar person={useCharacter(line.character_id)} mood={line.mood} size={34} />}
+      trailing={<MasteryMark line={line} />}
+      onPress={() => navigation.navigate("Lesson", { unitId: line.unit_id, lineId: line.id })}
+    />
   );
 }
 

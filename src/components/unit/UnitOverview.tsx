@@ -3,7 +3,7 @@ import formatDuration from "format-duration";
 import { useTranslation } from "react-i18next";
 
 import { NotDownloadedNotice } from "@/components/downloads/NotDownloadedNotice";
-import { IconBadge, ListCard, Row, Screen, Text } from "@/components/ui";
+import { BelowTheFold, IconBadge, ListCard, Row, Screen, Text } from "@/components/ui";
 import type { Unit } from "@/data/unit";
 
 import { Encore } from "./Encore";
@@ -37,7 +37,9 @@ export function UnitOverview({ unit }: { unit: Unit }) {
       </ListCard>
       <Encore unit={unit} />
       <LineList unit={unit} />
-      <Recap unit={unit} />
+      <BelowTheFold>
+        <Recap unit={unit} />
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -1,0 +1,25 @@
+// Every screen that a returning learner's launch can do without.
+export { CastScreen } from "@/components/cast/CastScreen";
+export { CharacterScreen } from "@/components/cast/CharacterScreen";
+export { DialogueScreen } from "@/components/dialogue/DialogueScreen";
+export { RadioPlayScreen } from "@/components/dialogue/RadioPlayScreen";
+export { DownloadsScreen } from "@/components/downloads/DownloadsScreen";
+export { CardsScreen } from "@/components/flashcards/CardsScreen";
+export { LessonScreen } from "@/components/line-lesson/LessonScreen";
+export { PaywallScreen } from "@/components/paywall/PaywallScreen";
+export { LevelUpScreen } from "@/components/perform/LevelUpScreen";
+export { PerformanceScreen } from "@/components/perform/PerformanceScreen";
+export { PerformScreen } from "@/components/perform/PerformScreen";
+export { DeleteAccountScreen } from "@/components/profile/DeleteAccountScreen";
+export { PerformancesScreen } from "@/components/profile/PerformancesScreen";
+export { ProfileScreen } from "@/components/profile/ProfileScreen";
+export { AboutScreen } from "@/components/settings/AboutScreen";
+export { LicencesScreen } from "@/components/settings/LicencesScreen";
+export { PrivacyScreen } from "@/components/settings/PrivacyScreen";
+export { SettingsScreen } from "@/components/settings/SettingsScreen";
+export { ArrivingScreen } from "@/components/sign-in/ArrivingScreen";
+export { CredentialsScreen } from "@/components/sign-in/CredentialsScreen";
+export { PlacementScreen } from "@/components/sign-in/PlacementScreen";
+export { ResetPasswordScreen } from "@/components/sign-in/ResetPasswordScreen";
+export { WelcomeScreen } from "@/components/sign-in/WelcomeScreen";
+export { UnitScreen } from "@/components/unit/UnitScreen";
