@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { RichText } from "@/components/ui";
@@ -5,7 +6,7 @@ import type { Line } from "@/data/line";
 import { useIsShort } from "@/theme";
 
 /** What happens on stage just before a line. */
-export function StageCaption({ line }: { line: Line }) {
+export const StageCaption = memo(function StageCaption({ line }: { line: Line }) {
   const variant = useIsShort() ? "small" : "body";
   if (!line.caption_es) return null;
   return (
@@ -13,6 +14,6 @@ export function StageCaption({ line }: { line: Line }) {
       {line.caption_es}
     </RichText>
   );
-}
+});
 
 const styles = StyleSheet.create({ caption: { fontStyle: "italic" } });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/routes";
 import { PlaybackNotice } from "@/components/audio/PlaybackNotice";
 import {
+  BelowTheFold,
   Button,
   FailureNotice,
   IconBadge,
@@ -70,7 +71,9 @@ function Saved({ performance, unit }: { performance: Performance; unit: UnitSumm
       </Text>
       <PerformanceCard performance={performance} unit={unit} />
       <Teaser unit={unit} next={next} />
-      <Discoveries unit={unit} />
+      <BelowTheFold>
+        <Discoveries unit={unit} />
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -14,18 +14,11 @@ type Props = {
   line: Line;
   isMine: boolean;
   takePath: string | undefined;
-  isBusy: boolean;
   onRetake: (line: Line) => void;
 };
 
 /** A line of the scene so far. The learner's own stand on the right, to hear or retake. */
-export const SaidLine = memo(function SaidLine({
-  line,
-  isMine,
-  takePath,
-  isBusy,
-  onRetake,
-}: Props) {
+export const SaidLine = memo(function SaidLine({ line, isMine, takePath, onRetake }: Props) {
   const { t } = useTranslation();
   const speaker = useCharacter(line.character_id);
   const isCramped = useIsCramped();
@@ -52,7 +45,6 @@ export const SaidLine = memo(function SaidLine({
             <IconButton
               icon="rotate-left"
               label={t("perform.retake", { number })}
-              disabled={isBusy}
               onPress={() => onRetake(line)}
             />
           </View>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef } from "react";
+import { Fragment, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ScrollView } from "react-native";
 
@@ -49,7 +49,7 @@ export function Stage(props: Props) {
           onLayout={() => scroller.current?.scrollToEnd({ animated: false })}
         >
           {lines.slice(0, index + 1).map((line, at) => (
-            <View key={line.id} style={styles.script}>
+            <Fragment key={line.id}>
               <StageCaption line={line} />
               {at === index && isMyTurn ? (
                 <TurnCard line={line} />
@@ -58,11 +58,10 @@ export function Stage(props: Props) {
                   line={line}
                   isMine={line.character_id === props.partId}
                   takePath={turns[line.id]}
-                  isBusy={line.id in turns && recital.isBusy}
                   onRetake={recital.retake}
                 />
               )}
-            </View>
+            </Fragment>
           ))}
         </View>
       </Screen>

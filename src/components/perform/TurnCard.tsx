@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -11,7 +11,7 @@ import { useAppSelector } from "@/state/hooks";
 import { size, space } from "@/theme";
 
 /** The learner's line, with as much of a prompt as they asked for. They can always peek. */
-export function TurnCard({ line }: { line: Line }) {
+export const TurnCard = memo(function TurnCard({ line }: { line: Line }) {
   const { t } = useTranslation();
   const speaker = useCharacter(line.character_id);
   const chosen = useAppSelector((state) => selectPreferences(state).performPrompt);
@@ -46,7 +46,7 @@ export function TurnCard({ line }: { line: Line }) {
       </Card>
     </Announced>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { alignItems: "flex-start", padding: space.xl, marginTop: space.sm },

@@ -54,14 +54,6 @@ export function useRecital({ unit, partId, onSaved }: Props) {
     setInterrupted(false);
   }
 
-  const retake = useCallback(
-    (said: Line) => {
-      stop();
-      setRetaking(unit.lines.indexOf(said));
-    },
-    [stop, unit],
-  );
-
   const keeping = useTask(async (take: Samples) => {
     if (!line || !isMyTurn) return;
     const turn = { unitId: unit.id, characterId: partId, lineId: line.id };
@@ -70,6 +62,17 @@ export function useRecital({ unit, partId, onSaved }: Props) {
     resume();
   });
   const recorder = useRecorder({ onTake: keeping.run });
+
+  const cancelTake = recorder.cancel;
+  const retake = useCallback(
+    (said: Line) => {
+      // A take that began on another line must not be kept for this one.
+      cancelTake();
+      stop();
+      setRetaking(unit.lines.indexOf(said));
+    },
+    [cancelTake, stop, unit],
+  );
 
   const saving = useTask(async () => {
     if (!begun) return;
@@ -86,7 +89,6 @@ export function useRecital({ unit, partId, onSaved }: Props) {
     isMyTurn,
     isInterrupted,
     isRetaking: retaking !== null,
-    /** While a take is under way, nothing may change which line it belongs to. */
     isBusy: recorder.phase !== "idle" || keeping.isBusy || saving.isBusy,
     failure: keeping.failure ?? saving.failure,
     recorder,
