@@ -67,21 +67,27 @@ test("a new device that loses its network says so, and goes on when it returns",
   assert.equal(selectSessionStatus(phone.state), "ready");
 });
 
-test("a first fetch that is cut off goes on where it stopped", async () => {
-  const { world, server, login, phone } = await newLearner();
-  await phone.do(commit(cardsNamed("card")));
-  await phone.sync();
-  phone.kill();
+for (const [lost, readsBefore] of [
+  ["a page of cards", 50],
+  ["another reply", 0],
+] as const) {
+  test(`a first fetch that loses ${lost} does not begin again`, async () => {
+    const { world, server, login, phone } = await newLearner();
+    await phone.do(commit(cardsNamed("card")));
+    await phone.sync();
+    phone.kill();
 
-  const tablet = new Phone(world);
-  server.reads = 0;
-  await tablet.signIn(login);
-  await world.until(() => server.reads > 50);
-  tablet.repliesToLose = 1;
-  await tablet.settle();
-  assert.equal(Object.keys(tablet.state.learner.cards).length, 55);
-  assert.equal(tablet.requests.filter((name) => name === "read cards").length, 7);
-});
+    const tablet = new Phone(world);
+    tablet.latencyOf = (name) => (name === "read cards" ? 1_000 : 20);
+    server.reads = 0;
+    await tablet.signIn(login);
+    await world.until(() => server.reads >= readsBefore);
+    tablet.repliesToLose = 1;
+    await tablet.settle();
+    assert.equal(Object.keys(tablet.state.learner.cards).length, 55);
+    assert.equal(tablet.requests.filter((name) => name === "read cards").length, 7);
+  });
+}
 
 test("the place in a unit and the preferences survive a restart", async () => {
   const { phone } = await newLearner();

@@ -8,16 +8,10 @@ import type { Backend, Remote } from "@/services/backend";
 
 import { createAccounts } from "./accounts";
 import { countDocuments, listDocuments, reviseDocument } from "./documents";
-import { request } from "./errors";
+import { checked, request } from "./errors";
 import { fetchChanges, pushRecords } from "./records";
 
 export type FirebaseClients = { auth: Auth; firestore: Firestore; functions: Functions };
-
-function checked<T>(schema: z.ZodType<T>, data: unknown): T {
-  const result = schema.safeParse(data);
-  if (!result.success) throw new Failure("refused", result.error);
-  return result.data;
-}
 
 const withPlainTimes = (data: DocumentData) =>
   Object.fromEntries(

@@ -4,7 +4,6 @@ import {
   getCount,
   getDocs,
   query,
-  runTransaction,
   serverTimestamp,
   Timestamp,
   where,
@@ -13,11 +12,10 @@ import {
 } from "firebase/firestore/lite";
 import type { z } from "zod";
 
-import { Failure } from "@/data/failure";
 import type { Cursor } from "@/data/records";
 
-/** Enough to get past another window's save. The caller sees to longer troubles. */
-const TRANSACTION_ATTEMPTS = 3;
+import { checked } from "./errors";
+import { inTransaction } from "./transaction";
 
 /** Leaves out the documents that this release cannot read. */
 export async function listDocuments<T>(
@@ -50,17 +48,16 @@ export function reviseDocument<T extends object>(
 
   async function write(transaction: Transaction) {
     const snapshot = await transaction.get(ref);
-    const parsed = schema.nullable().safeParse(snapshot.data() ?? null);
-    // It has a later release's format, which this one must not write over.
-    if (!parsed.success) throw new Failure("refused", parsed.error);
-    const revised = change(parsed.data);
+    // Refuses a later release's format, which this one must not write over.
+    const stored = checked(schema.nullable(), snapshot.data() ?? null);
+    const revised = change(stored);
     if (revised === null) {
       transaction.delete(ref);
-    } else if (revised !== parsed.data) {
+    } else if (revised !== stored) {
       transaction.set(ref, { ...revised, synced_at: serverTimestamp() });
     }
     return revised;
   }
 
-  return runTransaction(firestore, write, { maxAttempts: TRANSACTION_ATTEMPTS });
+  return inTransaction(firestore, write);
 }

@@ -1,5 +1,6 @@
 import { FirebaseError } from "firebase/app";
 import pTimeout from "p-timeout";
+import type { z } from "zod";
 
 import { Failure, type FailureKind } from "@/data/failure";
 import type { AuthProblem } from "@/services/backend";
@@ -54,6 +55,12 @@ function failureOf(error: unknown): Failure {
   // A reply cut short, or a Wi-Fi portal's page in its place, fails outside the SDK's own errors.
   if (!(error instanceof FirebaseError)) return new Failure("offline", error);
   return new Failure(FAILURES[error.code] ?? FAILURES[codeOf(error)] ?? "refused", error);
+}
+
+export function checked<T>(schema: z.ZodType<T>, data: unknown): T {
+  const result = schema.safeParse(data);
+  if (!result.success) throw new Failure("refused", result.error);
+  return result.data;
 }
 
 /** Firestore Lite sets no deadline of its own. This is the one that callable functions have. */

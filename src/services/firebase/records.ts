@@ -6,7 +6,6 @@ import {
   limit,
   orderBy,
   query,
-  runTransaction,
   serverTimestamp,
   startAfter,
   Timestamp,
@@ -16,7 +15,6 @@ import {
   type Transaction,
 } from "firebase/firestore/lite";
 
-import { Failure } from "@/data/failure";
 import {
   cursorSchema,
   FOLLOWED_KINDS,
@@ -29,21 +27,21 @@ import {
 import { isSameData, mergeRecord } from "@/rules/merge";
 import type { ChangePage } from "@/services/backend";
 
+import { checked } from "./errors";
+import { inTransaction } from "./transaction";
+
 /** Each page costs a round trip, and must arrive within a request's deadline on a poor network. */
 const PAGE_SIZES = { progress: 500, cards: 2_000, performances: 500 };
 
-/** Enough to get past another device's write. The outbox sees to longer troubles. */
-const TRANSACTION_ATTEMPTS = 3;
+const asRecord = (kind: RecordKind, snapshot: DocumentSnapshot) => ({
+  kind,
+  id: snapshot.id,
+  data: snapshot.data(),
+});
 
-const parse = (kind: RecordKind, snapshot: DocumentSnapshot) =>
-  learnerRecordSchema.safeParse({ kind, id: snapshot.id, data: snapshot.data() });
-
-function storedRecord(kind: RecordKind, snapshot: DocumentSnapshot) {
-  const stored = snapshot.exists() ? parse(kind, snapshot) : undefined;
-  // It has a later release's format, which this one must not write over.
-  if (stored?.error) throw new Failure("refused", stored.error);
-  return stored?.data;
-}
+/** Refuses a later release's format, which this one must not write over. */
+const storedRecord = (kind: RecordKind, snapshot: DocumentSnapshot) =>
+  snapshot.exists() ? checked(learnerRecordSchema, asRecord(kind, snapshot)) : undefined;
 
 const isFollowed = ({ kind }: LearnerRecord) => FOLLOWED_KINDS.some((each) => each === kind);
 
@@ -78,7 +76,7 @@ export async function pushRecords(firestore: Firestore, uid: string, records: Le
     return results;
   }
 
-  return runTransaction(firestore, write, { maxAttempts: TRANSACTION_ATTEMPTS });
+  return inTransaction(firestore, write);
 }
 
 export async function fetchChanges(
@@ -99,7 +97,7 @@ export async function fetchChanges(
   );
   const last = docs.at(-1);
   return {
-    records: docs.flatMap((snapshot) => parse(kind, snapshot).data ?? []),
+    records: docs.flatMap((each) => learnerRecordSchema.safeParse(asRecord(kind, each)).data ?? []),
     cursor: last && { ...cursorSchema.parse(last.get("synced_at")), id: last.id },
     hasMore: docs.length === PAGE_SIZES[kind],
   };

@@ -24,20 +24,23 @@ const keepPages = (kind: FollowedKind, since: Cursor | undefined, pages: ChangeP
     await dispatch(saveOrWarn(saving));
   });
 
+/** Pulls of one collection take turns, so that a retry does not fetch the same pages again. */
 const pullCollection = (kind: FollowedKind) =>
-  accountThunk(async ({ dispatch, remote, local: { archive } }) => {
-    dispatch(collectionRequested(kind));
-    const since = await archive.cursor(kind);
-    const pages: ChangePage[] = [];
-    try {
-      do {
-        pages.push(await remote.changes(kind, pages.at(-1)?.cursor ?? since));
-      } while (pages.at(-1)?.hasMore);
-    } finally {
-      // On a poor network, the next try goes on from here.
-      await dispatch(keepPages(kind, since, pages));
-    }
-  });
+  accountThunk(({ dispatch, remote, local, services }) =>
+    services.windows.inTurn(`${local.folder}/${kind}`, async () => {
+      dispatch(collectionRequested(kind));
+      const since = await local.archive.cursor(kind);
+      const pages: ChangePage[] = [];
+      try {
+        do {
+          pages.push(await remote.changes(kind, pages.at(-1)?.cursor ?? since));
+        } while (pages.at(-1)?.hasMore);
+      } finally {
+        // On a poor network, the next try goes on from here.
+        await dispatch(keepPages(kind, since, pages));
+      }
+    }),
+  );
 
 /** Reads back what this device has just written, so that the next launch does not have to. */
 export const pullEcho = () =>
