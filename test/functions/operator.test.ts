@@ -28,6 +28,7 @@ describe("the operator's commands", () => {
   before(async () => {
     editor = await newEditor();
     await built.write(`media/${CLIP}`, "sound");
+    await built.write("media/.DS_Store", "");
   });
   after(async () => {
     rmSync(builtFolder, { recursive: true });
@@ -106,7 +107,9 @@ describe("the operator's commands", () => {
     await assert.rejects(run("hand-over", author.email, heir.email), /not an editor/);
     await assert.rejects(run("publish-course", heir.email), /not an editor/);
     await run("grant-editor", heir.email);
-    await assert.rejects(run("hand-over", "drafts/missing", heir.email), /There is no/);
+    for (const source of ["drafts/missing", "drafts/", "drafts/a/b"]) {
+      await assert.rejects(run("hand-over", source, heir.email), /There is no/);
+    }
     assert.match(await run("hand-over", author.email, heir.email), /: 4$/);
     await heir.auth.currentUser.getIdToken(true);
     await publish(heir, draft);
