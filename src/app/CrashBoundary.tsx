@@ -1,4 +1,5 @@
-import { Component, type ReactNode } from "react";
+import { hide as hideSplash } from "expo-splash-screen";
+import { Component, useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
@@ -19,19 +20,26 @@ export class CrashBoundary extends Component<{ children: ReactNode }> {
   };
 
   render() {
-    return this.state.hasCrashed ? <Crashed onRetry={this.startAgain} /> : this.props.children;
+    return this.state.hasCrashed ? (
+      <Crashed cause="crash" onRetry={this.startAgain} />
+    ) : (
+      this.props.children
+    );
   }
 }
 
-function Crashed({ onRetry }: { onRetry: () => void }) {
+type CrashedProps = { cause: "crash" | "noStorage"; onRetry: () => void };
+
+export function Crashed({ cause, onRetry }: CrashedProps) {
   const { t } = useTranslation();
+  useEffect(() => hideSplash(), []);
   return (
     <SafeAreaView style={[styles.page, { backgroundColor: useColors().page }]}>
       <View role="main" style={styles.column}>
         <Message
           picture={<IconBadge icon="triangle-exclamation" size={96} />}
-          title={t("common.crash.title")}
-          message={t("common.crash.message")}
+          title={t(`common.${cause}.title`)}
+          message={t(`common.${cause}.message`)}
         />
         <Button label={t("common.retry")} onPress={onRetry} />
       </View>

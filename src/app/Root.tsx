@@ -2,6 +2,7 @@ import { BricolageGrotesque_800ExtraBold } from "@expo-google-fonts/bricolage-gr
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { reloadAppAsync } from "expo";
 import { useFonts } from "expo-font";
 import { hide as hideSplash } from "expo-splash-screen";
 import { memo, useEffect } from "react";
@@ -9,11 +10,12 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
 import { ICON_FONT } from "@/components/ui/Icon";
-import { selectPreferences } from "@/state/device/slice";
+import { selectIsStorageUnreadable, selectPreferences } from "@/state/device/slice";
 import { useAppSelector } from "@/state/hooks";
 import { selectSessionStatus } from "@/state/session/selectors";
 import { fonts, useColors, useLook } from "@/theme";
 
+import { Crashed } from "./CrashBoundary";
 import { linking } from "./linking";
 import { RootStack } from "./RootStack";
 
@@ -28,6 +30,7 @@ export function Root() {
   const { i18n } = useTranslation();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const isStarting = useAppSelector((state) => selectSessionStatus(state) === "starting");
+  const isUnreadable = useAppSelector(selectIsStorageUnreadable);
   const language = useAppSelector((state) => selectPreferences(state).language);
 
   useEffect(() => {
@@ -37,7 +40,9 @@ export function Root() {
 
   // A browser swaps a font in when it arrives; a phone must have it before the first text.
   const canShowText = hasFonts || fontError || Platform.OS === "web";
-  return isStarting || !canShowText ? null : <Navigation />;
+  if (!canShowText) return null;
+  if (isUnreadable) return <Crashed cause="noStorage" onRetry={() => reloadAppAsync()} />;
+  return isStarting ? null : <Navigation />;
 }
 
 const Navigation = memo(function Navigation() {

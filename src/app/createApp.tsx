@@ -12,7 +12,6 @@ import { Theme } from "@/theme";
 
 import { CrashBoundary } from "./CrashBoundary";
 import { Root } from "./Root";
-import { WithStorage } from "./WithStorage";
 
 /** Gives the root component for an entry point, which decides what the app talks to. */
 export function createApp(setup: AppSetup) {
@@ -29,9 +28,7 @@ export function createApp(setup: AppSetup) {
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <Theme>
                 <CrashBoundary>
-                  <WithStorage>
-                    <Root />
-                  </WithStorage>
+                  <Root />
                 </CrashBoundary>
               </Theme>
             </SafeAreaProvider>
