@@ -14,28 +14,37 @@ const atOnce = async (operation) => operation();
 /** Lets saves, and a few of their retries, run. It needs Jest's fake timers. */
 export const settle = () => jest.advanceTimersByTimeAsync(30_000);
 
-/** A server that holds one draft, and a device on which windows of the editor can be opened. */
+/** A server with one draft to write and `others` to read, and a device to open editor windows on. */
 export function editorWorld(draft) {
   const disk = newDisk();
-  const server = { draft, isDown: false, afterWrite: () => {}, put: jest.fn() };
+  const server = {
+    draft,
+    others: { stories: [], characters: [], drafts: [] },
+    isDown: false,
+    afterWrite: () => {},
+    put: jest.fn(),
+    delete: jest.fn(),
+  };
 
   function reach() {
     if (server.isDown) throw new Failure("offline");
     return structuredClone(server.draft);
   }
 
-  const recordsOf = (kind) => [reach()].filter((each) => each && kind === "drafts");
+  const recordsOf = (kind) =>
+    [reach()].filter((each) => each && kind === "drafts").concat(server.others[kind]);
 
   const remote = {
     list: async (kind, _schema, since = 0) => ({
-      records: recordsOf(kind).filter(({ revision }) => revision > since),
+      records: recordsOf(kind).filter(({ revision = 1 }) => revision > since),
       cursor: server.draft?.revision,
     }),
     count: async (kind) => recordsOf(kind).length,
     async revise(_path, _schema, change) {
       const stored = reach();
       const revised = change(stored);
-      if (stored && revised !== stored) expect(revised.revision).toBe(stored.revision + 1);
+      const isUpdate = stored && revised && revised !== stored;
+      if (isUpdate) expect(revised.revision).toBe(stored.revision + 1);
       server.draft = revised;
       server.afterWrite();
       return revised;
@@ -47,7 +56,7 @@ export function editorWorld(draft) {
       backend: { remoteFor: () => remote },
       storage: storageOn(disk, atOnce),
       files: filesOn(disk, atOnce),
-      mediaStore: { put: server.put },
+      mediaStore: { put: server.put, delete: server.delete },
       media: { bytes: () => Promise.reject(new Failure("offline")) },
       newId: randomUUID,
     };
