@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { memo } from "react";
+import { memo, useReducer } from "react";
 import { StyleSheet } from "react-native";
 
 import { Icon } from "@/components/ui";
@@ -26,23 +26,28 @@ type Look = Pick<Props, "size" | "silhouette"> & { mirrored?: boolean };
 export function Face({ person, size, mood, facingLeft, silhouette }: Props) {
   const key = (mood && person.mood_photo_urls[mood]) ?? person.photo_url;
   const look = { size, silhouette, mirrored: facingLeft && isDrawn(person) };
-  if (key && !(key in bundledMedia)) return <FetchedPicture mediaKey={key} {...look} />;
-  return <Picture source={key ? bundledMedia[key] : undefined} {...look} />;
+  // A browser has to fetch even the app's own pictures, which fails offline.
+  const [hasFailed, noteFailure] = useReducer(() => true, false);
+  const bundled = key && !hasFailed ? bundledMedia[key] : undefined;
+  if (key && !bundled) return <FetchedPicture mediaKey={key} {...look} />;
+  return <Picture source={bundled} onError={noteFailure} {...look} />;
 }
 
 function FetchedPicture({ mediaKey, ...look }: Look & { mediaKey: MediaKey }) {
   return <Picture source={useMediaSource(mediaKey).value} {...look} />;
 }
 
+type PictureProps = Look & { source: number | string | undefined; onError?: () => void };
+
 // In a browser, each further render of an `Image` forces a layout of the page.
-const Picture = memo(function Picture(props: Look & { source: number | string | undefined }) {
-  const { source, size, silhouette, mirrored } = props;
+const Picture = memo(function Picture({ source, size, silhouette, mirrored, onError }: PictureProps) {
   const { outline } = useColors();
   if (!source) return <Icon name="user" size={size / 2.5} color="lineArt" />;
   return (
     <Image
       alt=""
       source={source}
+      onError={onError}
       tintColor={silhouette ? outline : undefined}
       style={[{ width: size, height: size }, mirrored && styles.mirrored]}
     />

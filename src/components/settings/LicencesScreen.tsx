@@ -13,6 +13,7 @@ import {
   TopBar,
 } from "@/components/ui";
 import { useLoaded } from "@/hooks/useLoaded";
+import { useIsCramped } from "@/theme";
 
 import { LibraryGroup } from "./LibraryGroup";
 
@@ -34,6 +35,7 @@ export function LicencesScreen() {
 
 function Notices({ works, libraries }: typeof import("./notices")) {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   return (
     <>
       <SectionTitle>{t("settings.licences.works")}</SectionTitle>
@@ -43,9 +45,9 @@ function Notices({ works, libraries }: typeof import("./notices")) {
             key={name}
             english
             title={name}
-            titleVariant="strong"
+            titleVariant={isCramped ? "label" : "strong"}
             detail={`${t(`settings.licences.use.${use}`)}\n${credit}`}
-            trailing={<Icon name="arrow-up-right-from-square" size={14} color="muted" />}
+            trailing={!isCramped && <Icon name="arrow-up-right-from-square" size={14} color="muted" />}
             onPress={() => Linking.openURL(url)}
           />
         ))}
