@@ -7,8 +7,9 @@ import { selectPlacement } from "@/state/learner/selectors";
 import type { RootState } from "@/state/reducer";
 import { selectSessionStatus } from "@/state/session/selectors";
 
-import { covering } from "./covering";
 import { later, loadLaterScreens } from "./later";
+import { STACK_PRESENTATION } from "./Layer";
+import { screenLayout } from "./screenLayout";
 import { Stack, unitScreens } from "./Stack";
 import { Tabs } from "./Tabs";
 
@@ -57,8 +58,8 @@ export function RootStack() {
   return (
     <>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, presentation: covering.presentation }}
-        screenLayout={covering.screenLayout}
+        screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
+        screenLayout={screenLayout}
       >
         {SCREENS[audience]}
       </Stack.Navigator>

@@ -15,9 +15,9 @@ import { selectIsEditor } from "@/state/session/selectors";
 import { fonts, size, Theme, useColors, useLook } from "@/theme";
 import { colorsFor } from "@/theme/colors";
 
-import { covering } from "./covering";
 import { later } from "./later";
 import type { TabRoutes } from "./routes";
+import { screenLayout } from "./screenLayout";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -45,7 +45,7 @@ export function Tabs() {
   return (
     <Tab.Navigator
       tabBar={tabBar}
-      screenLayout={covering.screenLayout}
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

@@ -41,6 +41,8 @@ export function useCourseNavigation() {
     void dispatch(recallUnit(unitId)).then(() => way(unitId));
 
   return {
+    /** For the moment a finger touches a unit, so that it is read by the time the finger lifts. */
+    anticipateUnit: (unitId: string) => void dispatch(recallUnit(unitId)),
     openUnit: (unitId: string) => enter(unitId, open),
     /** Goes to the exact line and step, or to Perform once every line is mastered. */
     resumeUnit: (unitId: string) => enter(unitId, resume),

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radius, useColors, type ColorName } from "@/theme";
@@ -6,7 +7,7 @@ import { Face, type Props as FaceProps } from "./Face";
 
 type Props = FaceProps & { ring?: ColorName };
 
-export function Avatar({ ring, size, ...face }: Props) {
+export const Avatar = memo(function Avatar({ ring, size, ...face }: Props) {
   const colors = useColors();
   const borderWidth = ring ? Math.max(2, Math.round(size / 32)) : 0;
   return (
@@ -21,7 +22,7 @@ export function Avatar({ ring, size, ...face }: Props) {
       <Face size={size - 2 * borderWidth} {...face} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: {

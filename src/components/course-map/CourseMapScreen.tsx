@@ -16,10 +16,12 @@ import { ContinueCard } from "./ContinueCard";
 import { EmptyMap } from "./EmptyMap";
 import { MapBar } from "./MapBar";
 import { NotYetSheet } from "./NotYetSheet";
+import { usePreloadedScreens } from "./usePreloadedScreens";
 
 export function CourseMapScreen() {
   const dispatch = useAppDispatch();
   useFocusEffect(useCallback(() => dispatch(sendOutbox()), [dispatch]));
+  usePreloadedScreens();
   const catalog = useAppSelector(selectCatalog);
   const chapters = useMemo(() => (catalog ? chaptersOf(catalog) : []), [catalog]);
   const [blocker, setBlocker] = useState<UnitSummary | null>(null);

@@ -18,7 +18,7 @@ const AVATARS_WIDTH = 66;
 
 export function UnitRow({ unit, number, onBlocked }: Props) {
   const { t } = useTranslation();
-  const { openUnit } = useCourseNavigation();
+  const { anticipateUnit, openUnit } = useCourseNavigation();
   const characters = useCharacters(unit.character_ids);
   const access = useAppSelector((state) => selectUnitAccess(state, unit.id));
   const percent = useAppSelector((state) => selectUnitProgress(state, unit.id)?.percent ?? 0);
@@ -38,6 +38,7 @@ export function UnitRow({ unit, number, onBlocked }: Props) {
   return (
     <Touchable
       aria-label={[title, unit.title_es, detail, ...names, standing].join(", ")}
+      onPressIn={() => anticipateUnit(unit.id)}
       onPress={() => (access?.kind === "locked" ? onBlocked(access.by) : openUnit(unit.id))}
       style={styles.row}
     >

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -9,7 +10,13 @@ import { radius, space, useColors } from "@/theme";
 
 import { CoachBubble } from "./CoachBubble";
 
-export function GrammarNote({ line, coach }: { line: Line; coach: Coach }) {
+export const GrammarNote = memo(function GrammarNote({
+  line,
+  coach,
+}: {
+  line: Line;
+  coach: Coach;
+}) {
   const { t } = useTranslation();
   if (line.grammar_note_es === "" && line.pattern.length === 0) return null;
   return (
@@ -27,7 +34,7 @@ export function GrammarNote({ line, coach }: { line: Line; coach: Coach }) {
       ))}
     </CoachBubble>
   );
-}
+});
 
 /** The bold tile is the one to look at. */
 function PatternTile({ marked }: { marked: string }) {

@@ -1,3 +1,5 @@
+import { Activity } from "react";
+
 import { DrillPlayer } from "@/components/drill/DrillPlayer";
 import { ExercisePlayer } from "@/components/exercises/ExercisePlayer";
 
@@ -17,24 +19,29 @@ export function LineStudy(props: Study) {
 
   switch (stage.name) {
     case "lesson":
-      return (
-        <LineLesson
-          unit={unit}
-          line={line}
-          canListen={sitting.canListen}
-          onPractice={study.toDrill}
-          onExercises={study.skipsDrill ? study.toExercises : undefined}
-        />
-      );
     case "drill":
       return (
-        <DrillPlayer
-          unit={unit}
-          line={line}
-          from={stage.from}
-          onCannotSpeak={putOffSpeaking}
-          onDone={study.toExercises}
-        />
+        <>
+          {stage.name === "lesson" && (
+            <LineLesson
+              unit={unit}
+              line={line}
+              canListen={sitting.canListen}
+              onPractice={study.toDrill}
+              onExercises={study.skipsDrill ? study.toExercises : undefined}
+            />
+          )}
+          {/* The drill is rendered unseen while the learner reads, so that it opens at once. */}
+          <Activity key={study.drillStart} mode={stage.name === "drill" ? "visible" : "hidden"}>
+            <DrillPlayer
+              unit={unit}
+              line={line}
+              from={study.drillStart}
+              onCannotSpeak={putOffSpeaking}
+              onDone={study.toExercises}
+            />
+          </Activity>
+        </>
       );
     case "exercises":
       return (

@@ -56,10 +56,12 @@ export function useLineStudy({ unit, line, sitting, onSitting, onLine, onPerform
     return exercises.length > 0 ? { name: "exercises", exercises } : { name: "lesson" };
   });
 
+  const isSecondTry = wasTried && !isSpoken(line);
+  const freshStart: DrillRun["from"] = knowsSome || isSecondTry ? "full_line" : 0;
+
   function toDrill() {
     onSitting({ canSpeak: true });
-    const isSecondTry = wasTried && !isSpoken(line);
-    setStage({ name: "drill", from: knowsSome || isSecondTry ? "full_line" : 0 });
+    setStage({ name: "drill", from: freshStart });
   }
 
   function toExercises(canListen = sitting.canListen) {
@@ -91,6 +93,7 @@ export function useLineStudy({ unit, line, sitting, onSitting, onLine, onPerform
 
   return {
     stage,
+    drillStart: stage.name === "drill" ? stage.from : freshStart,
     onward: onward(),
     isUnfinished: needsWork(line),
     /** Speaking is put off, or is already behind, so the lesson leads to the exercises. */

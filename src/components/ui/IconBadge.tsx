@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { radius, useColors } from "@/theme";
@@ -15,7 +16,13 @@ export type Props = {
 };
 
 /** An icon in a circle. */
-export function IconBadge({ icon, tone = "soft", size = 48, disabled, busy }: Props) {
+export const IconBadge = memo(function IconBadge({
+  icon,
+  tone = "soft",
+  size = 48,
+  disabled,
+  busy,
+}: Props) {
   const colors = useColors();
   const { fill, ink } = useTone(tone, disabled);
   const iconSize = Math.max(12, Math.round(size * (fill ? 0.38 : 0.42)));
@@ -28,7 +35,7 @@ export function IconBadge({ icon, tone = "soft", size = 48, disabled, busy }: Pr
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { borderRadius: radius.round, alignItems: "center", justifyContent: "center" },

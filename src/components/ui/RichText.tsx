@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text as NativeText, StyleSheet } from "react-native";
 
 import { emphasisRuns } from "@/rules/emphasis";
@@ -8,7 +9,7 @@ import { Text, type Props as TextProps } from "./Text";
 type Props = Omit<TextProps, "children"> & { children: string };
 
 /** A Spanish note, in which **bold** is the English being taught, and *italics* other English. */
-export function RichText({ children, ...rest }: Props) {
+export const RichText = memo(function RichText({ children, ...rest }: Props) {
   return (
     <Text {...(!rest.english && { lang: "es" })} {...rest}>
       {emphasisRuns(children).map(({ text, emphasis }, index) =>
@@ -22,7 +23,7 @@ export function RichText({ children, ...rest }: Props) {
       )}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bold: { fontFamily: fonts.strong },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from "react-native";
 
 import { typography, useColors, type ColorName, type TextVariant } from "@/theme";
@@ -23,7 +24,7 @@ const withEnglishQuotes = (sentence: string) =>
     ),
   );
 
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   color = "ink",
   centered,
@@ -43,7 +44,7 @@ export function Text({
       {english === "quoted" ? withEnglishQuotes(String(children)) : children}
     </NativeText>
   );
-}
+});
 
 const variants = StyleSheet.create<Record<string, TextStyle>>(
   Object.fromEntries(Object.entries(typography).map(([name, { style }]) => [name, style])),

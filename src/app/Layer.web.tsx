@@ -9,7 +9,8 @@ const IN_FRONT: CSSProperties = {
 };
 const COVERED: CSSProperties = { ...IN_FRONT, contentVisibility: "hidden" };
 
-function Layer({ children }: { children: ReactNode }) {
+/** Hides a screen while another covers it, and keeps its layout for its return. */
+export function Layer({ children }: { children: ReactNode }) {
   const isInFront = useIsFocused();
   return (
     <div inert={!isInFront} style={isInFront ? IN_FRONT : COVERED}>
@@ -18,11 +19,5 @@ function Layer({ children }: { children: ReactNode }) {
   );
 }
 
-/**
- * Left to themselves, tabs go on drawing a covered screen, and the stack throws its layout away
- * unless the one above is see-through. This hides it in a way that keeps the layout for its return.
- */
-export const covering = {
-  screenLayout: ({ children }: { children: ReactNode }) => <Layer>{children}</Layer>,
-  presentation: "transparentModal",
-};
+/** Under any other kind, the stack hides a screen itself, and its layout is lost. */
+export const STACK_PRESENTATION = "transparentModal";

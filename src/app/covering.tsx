@@ -1,2 +1,0 @@
-/** Phones' own navigators see to the screens that another covers. */
-export const covering = { screenLayout: undefined, presentation: undefined };
