@@ -3,7 +3,7 @@ import { admin } from "../support/emulators";
 import { activate, answerByKeyboard, sayByKeyboard } from "../support/keyboard";
 import { button } from "../support/lesson";
 import { linesOf, turnCard } from "../support/perform";
-import { episode, heading } from "../support/screens";
+import { episode, heading, scrollMapTo } from "../support/screens";
 
 const [unit] = course.units;
 
@@ -81,6 +81,19 @@ test("Tab never reaches a tab's screen while another lies over it", async ({ pag
     await page.keyboard.press("Shift+Tab");
     await expect(page.locator("[aria-hidden=true] :focus")).toHaveCount(0);
   }
+});
+
+test("a screen over the map keeps Tab to itself, and the map keeps its place", async ({
+  page,
+  signInAs,
+}) => {
+  await signInAs({ entitled: true, unitsPerformed: 6 });
+  await (await scrollMapTo(episode(page, 7))).click();
+  await button(page, "Volver").focus();
+  await page.keyboard.press("Shift+Tab");
+  await expect(page.locator("[aria-hidden=true] :focus")).toHaveCount(0);
+  await button(page, "Volver").click();
+  await expect(episode(page, 7)).toBeInViewport();
 });
 
 test("sign-up links to the privacy page, which has a way out after a reload", async ({ page }) => {

@@ -116,7 +116,12 @@ test("a turn must hold sound, can be retaken, and survives a kill", async ({ pag
   await expect(text(page, "No te escuchamos, intenta otra vez")).toBeVisible();
 
   await takeTurns(page, [first]);
+  // A take of the second line is under way, and must not be kept for the first.
+  await expect(turnCard(page)).toContainText(second.text_en);
+  await recordButton(page).press("Enter");
+  await expect(button(page, "Grabar: terminar")).toBeVisible();
   await button(page, "Repetir tu línea 1").click();
+  await expect(button(page, "Grabar")).toBeVisible();
   await takeTurns(page, [first]);
   await expect(turnCard(page)).toContainText(second.text_en);
 

@@ -24,9 +24,10 @@ const NOTCHED = {
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
 
-async function openApp() {
+async function openApp(masteredLines) {
   const { phone } = await learnerOnPhone();
-  for (const line of unit.lines) await master(phone, unit, line);
+  hardware.heard.length = 0;
+  for (const line of masteredLines) await master(phone, unit, line);
   Object.assign(phone.services.media, {
     source: async (key) => key,
     bytes: async () => encodeWav(new Int16Array(16_000).fill(7)),
@@ -49,8 +50,28 @@ async function pass(seconds) {
   for (let tenth = 0; tenth < seconds * 10; tenth++) await wait(100);
 }
 
+test("a lesson that is rendered ahead neither sounds nor saves a place until it opens", async () => {
+  const phone = await openApp([]);
+  await press(/^1\. /);
+  await press("Saltar la presentación");
+  await press("Volver");
+  await pass(1);
+  expect(screen.queryByText("Desglosar")).toBeNull();
+  expect(screen.getByText("Desglosar", { includeHiddenElements: true })).toBeTruthy();
+  expect(hardware.heard).toEqual([]);
+  expect(phone.state.learner.places).toEqual({});
+
+  await press(/^Continuar/);
+  await pass(0.5);
+  expect(hardware.heard).toEqual([unit.lines[0].character_audio_url]);
+  expect(phone.state.learner.places[unit.id].stage).toBe("lesson");
+  await press("Practicar");
+  expect(hardware.heard.at(-1)).toBe(unit.lines[0].coach_audio_url);
+  expect(phone.state.learner.places[unit.id].stage).toBe("drill");
+}, 120_000);
+
 test("the phone's own navigators and audio lead from the map to a saved performance", async () => {
-  const phone = await openApp();
+  const phone = await openApp(unit.lines);
   await press(/^1\. /);
   await press("Escuchar el diálogo");
   expect(hardware.heard).toEqual([unit.dialogue_audio_url]);

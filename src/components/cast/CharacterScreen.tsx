@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { ScreenProps } from "@/app/routes";
 import { Portrait } from "@/components/art/Portrait";
 import { PlaybackNotice } from "@/components/audio/PlaybackNotice";
-import { Hero, IconBadge, Message, Screen, Text, TopBar } from "@/components/ui";
+import { BelowTheFold, Hero, IconBadge, Message, Screen, Text, TopBar } from "@/components/ui";
 import { useCharacters, useStoryOrder } from "@/hooks/useCourse";
 import { selectKnowledge, selectMetCharacterIds } from "@/state/course/cast";
 import { useAppSelector } from "@/state/hooks";
@@ -47,8 +47,10 @@ export function CharacterScreen({ route }: ScreenProps<"Character">) {
         </View>
         <PlaybackNotice />
         <Facts name={character.name} knowledge={knowledge} />
-        <People relations={knowledge.relations} />
-        <Episodes characterId={characterId} />
+        <BelowTheFold>
+          <People relations={knowledge.relations} />
+          <Episodes characterId={characterId} />
+        </BelowTheFold>
       </Screen>
     </Theme>
   );

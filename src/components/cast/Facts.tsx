@@ -1,13 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Card, Icon, RichText, Text } from "@/components/ui";
+import { Card, Icon, RichText, Text, useRowsToDraw } from "@/components/ui";
 import type { Knowledge } from "@/rules/cast";
 import { space } from "@/theme";
 
+const FACTS_IN_VIEW = 7;
+
 export function Facts({ name, knowledge }: { name: string; knowledge: Knowledge }) {
   const { t } = useTranslation();
-  const { facts, nextFactEpisode } = knowledge;
+  const { nextFactEpisode } = knowledge;
+  const facts = useRowsToDraw(knowledge.facts, FACTS_IN_VIEW);
   if (facts.length === 0 && !nextFactEpisode) return null;
   return (
     <Card style={styles.card}>

@@ -1,5 +1,4 @@
 export { Announced } from "./Announced";
-export { BelowTheFold } from "./BelowTheFold";
 export { Button } from "./Button";
 export { Card, Divider, ListCard } from "./Card";
 export { Chip } from "./Chip";
@@ -7,6 +6,7 @@ export { ChoiceGroup } from "./ChoiceGroup";
 export { ConfirmSheet } from "./ConfirmSheet";
 export { EvenRow } from "./EvenRow";
 export { FailureNotice } from "./FailureNotice";
+export { BelowTheFold, useRowsToDraw } from "./fold";
 export { FormField } from "./FormField";
 export { Hero } from "./Hero";
 export { Icon, type IconName } from "./Icon";

@@ -1,6 +1,8 @@
 import { useEffect, useRef } from "react";
 import { Platform, type View } from "react-native";
 
+import { afterPaint } from "@/services/afterPaint";
+
 const canHoldFocus = (target: unknown): target is HTMLElement =>
   target instanceof HTMLElement &&
   !target.matches("body, :disabled, [inert], [inert] *") &&
@@ -34,10 +36,10 @@ export function useKeptFocus(isInFront: boolean) {
       if (canHoldFocus(document.activeElement)) return;
       giveFocus(lastPath.current.find(canRegainFocus) ?? screen);
     };
-    let frame = requestAnimationFrame(restore);
+    let callOff = afterPaint(restore);
     const restoreSoon = () => {
-      cancelAnimationFrame(frame);
-      frame = requestAnimationFrame(restore);
+      callOff();
+      callOff = afterPaint(restore);
     };
     const remember = (event: Event) => (lastPath.current = event.composedPath());
 
@@ -46,7 +48,7 @@ export function useKeptFocus(isInFront: boolean) {
     screen.addEventListener("focusin", remember);
     screen.addEventListener("focusout", restoreSoon);
     return () => {
-      cancelAnimationFrame(frame);
+      callOff();
       changes.disconnect();
       screen.removeEventListener("focusin", remember);
       screen.removeEventListener("focusout", restoreSoon);

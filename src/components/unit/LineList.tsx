@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/art/Avatar";
-import { Chip, IconBadge, ListCard, Row } from "@/components/ui";
+import { Chip, IconBadge, ListCard, Row, useRowsToDraw } from "@/components/ui";
 import type { Line } from "@/data/line";
 import type { Unit } from "@/data/unit";
 import { useCharacter } from "@/hooks/useCharacter";
-import { useIsPainted } from "@/hooks/useIsPainted";
 import { selectResumePlace } from "@/state/course/resume";
 import { useAppSelector } from "@/state/hooks";
 import { selectLineProgress } from "@/state/learner/selectors";
@@ -16,11 +15,10 @@ import { selectIsAwaitingScore } from "@/state/takes/selectors";
 import { radius, useColors, useIsCramped } from "@/theme";
 
 const MARK = 24;
-/** No more fit on a phone under the scene, so the rest can follow a frame later. */
-const FIRST_ROWS = 4;
+const ROWS_IN_VIEW = 4;
 
 export function LineList({ unit }: { unit: Unit }) {
-  const lines = useIsPainted() ? unit.lines : unit.lines.slice(0, FIRST_ROWS);
+  const lines = useRowsToDraw(unit.lines, ROWS_IN_VIEW);
   return (
     <ListCard>
       {lines.map((line) => (
