@@ -1,18 +1,20 @@
 import { useNavigationState, type Route } from "@react-navigation/native";
-import { Activity, type ReactNode } from "react";
+import type { ReactNode } from "react";
+
+import { RenderedAhead } from "@/components/ui";
 
 import { Layer } from "./Layer";
 
 type Props = { route: Route<string>; children: ReactNode };
 
-/** A preloaded screen is rendered in spare time, and runs no effect until it is opened. */
-function Preloadable({ route, children }: Props) {
+function ScreenLayout({ route, children }: Props) {
+  // A preloaded route is not yet among them.
   const isOpen = useNavigationState(({ routes }) => routes.some(({ key }) => key === route.key));
-  return <Activity mode={isOpen ? "visible" : "hidden"}>{children}</Activity>;
+  return (
+    <Layer>
+      <RenderedAhead isOpen={isOpen}>{children}</RenderedAhead>
+    </Layer>
+  );
 }
 
-export const screenLayout = ({ route, children }: Props) => (
-  <Layer>
-    <Preloadable route={route}>{children}</Preloadable>
-  </Layer>
-);
+export const screenLayout = (props: Props) => <ScreenLayout {...props} />;

@@ -3,6 +3,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 
 import { decodeWav, encodeWav } from "@/audio/wav";
+import { Week } from "@/components/profile/Week";
 import { ServicesProvider } from "@/state/hooks";
 import { selectPerformances } from "@/state/performances/selectors";
 import { loadPerformanceFile } from "@/state/performances/thunks";
@@ -11,11 +12,13 @@ import { phone as hardware, speaker } from "../../../test/jest/phoneAudio";
 import { learnerOnPhone, press, wait } from "../../../test/jest/renderScreen";
 import { UNITS } from "../../../test/sync/support/course";
 import { master } from "../../../test/sync/support/learner";
+import { CrashBoundary } from "../CrashBoundary";
 import { Root } from "../Root";
 
 jest.mock("expo-audio", () => jest.requireActual("../../../test/jest/phoneAudio"));
 jest.mock("expo-video", () => ({}));
 jest.mock("@/services/files", () => ({ files: { uri: async (path) => path } }));
+jest.mock("@/components/profile/Week", () => ({ Week: jest.fn() }));
 jest.useFakeTimers();
 
 const [unit] = UNITS;
@@ -36,7 +39,9 @@ async function openApp(masteredLines) {
     <ServicesProvider value={phone.services}>
       <Provider store={phone.store}>
         <SafeAreaProvider initialMetrics={NOTCHED}>
-          <Root />
+          <CrashBoundary>
+            <Root />
+          </CrashBoundary>
         </SafeAreaProvider>
       </Provider>
     </ServicesProvider>,
@@ -68,6 +73,22 @@ test("a lesson that is rendered ahead neither sounds nor saves a place until it 
   await press("Practicar");
   expect(hardware.heard.at(-1)).toBe(unit.lines[0].coach_audio_url);
   expect(phone.state.learner.places[unit.id].stage).toBe("drill");
+}, 120_000);
+
+test("a fault in a screen that is rendered ahead shows only when that screen opens", async () => {
+  const complaints = jest.spyOn(console, "error").mockImplementation();
+  jest.mocked(Week).mockImplementation(() => {
+    throw new Error("broken");
+  });
+  await openApp([]);
+  await pass(1);
+  await press("Perfil");
+  expect(screen.getByText("Algo salió mal")).toBeVisible();
+  await press("Reintentar");
+  await pass(1);
+  expect(screen.getByRole("button", { name: "Perfil" })).toBeVisible();
+  jest.mocked(Week).mockReset();
+  complaints.mockRestore();
 }, 120_000);
 
 test("the phone's own navigators and audio lead from the map to a saved performance", async () => {

@@ -1,7 +1,6 @@
-import { Activity } from "react";
-
 import { DrillPlayer } from "@/components/drill/DrillPlayer";
 import { ExercisePlayer } from "@/components/exercises/ExercisePlayer";
+import { RenderedAhead } from "@/components/ui";
 
 import { LineLesson } from "./LineLesson";
 import { MasteryMark } from "./MasteryMark";
@@ -31,8 +30,7 @@ export function LineStudy(props: Study) {
               onExercises={study.skipsDrill ? study.toExercises : undefined}
             />
           )}
-          {/* The drill is rendered unseen while the learner reads, so that it opens at once. */}
-          <Activity key={study.drillStart} mode={stage.name === "drill" ? "visible" : "hidden"}>
+          <RenderedAhead key={study.drillStart} isOpen={stage.name === "drill"}>
             <DrillPlayer
               unit={unit}
               line={line}
@@ -40,7 +38,7 @@ export function LineStudy(props: Study) {
               onCannotSpeak={putOffSpeaking}
               onDone={study.toExercises}
             />
-          </Activity>
+          </RenderedAhead>
         </>
       );
     case "exercises":

@@ -39,6 +39,7 @@ export const Text = memo(function Text({
       maxFontSizeMultiplier={typography[variant].maxScale}
       style={[variants[variant], { color: colors[color] }, centered && styles.centered, style]}
       {...(english === true && ENGLISH)}
+      {...(rest.role === "heading" && { "aria-level": variant === "eyebrow" ? 2 : 1 })}
       {...rest}
     >
       {english === "quoted" ? withEnglishQuotes(String(children)) : children}

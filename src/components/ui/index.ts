@@ -17,6 +17,7 @@ export { Message } from "./Message";
 export { Notice } from "./Notice";
 export { OptionCard } from "./OptionCard";
 export { ProgressBar } from "./ProgressBar";
+export { RenderedAhead } from "./RenderedAhead";
 export { RichText } from "./RichText";
 export { Row } from "./Row";
 export { Screen } from "./Screen";
