@@ -1,4 +1,4 @@
-import { clampSample, FULL_SCALE, SAMPLE_RATE, type Samples } from "./samples";
+import { SAMPLE_RATE, toSamples, type Samples } from "./samples";
 
 const ZERO_CROSSINGS = 8;
 const STEPS = 256;
@@ -12,21 +12,18 @@ const KERNEL = Float32Array.from({ length: ZERO_CROSSINGS * STEPS + 1 }, (_, ste
 /** Turns mono audio between -1 and 1, at any rate, into the app's samples. */
 export function resample(source: Float32Array, rate: number): Samples {
   const step = rate / SAMPLE_RATE;
-  const samples = new Int16Array(Math.floor(source.length / step));
-  if (step === 1) {
-    for (let i = 0; i < samples.length; i++) samples[i] = clampSample(source[i]! * FULL_SCALE);
-    return samples;
-  }
+  if (step === 1) return toSamples(source);
+  const sound = new Float64Array(Math.floor(source.length / step));
   const cutoff = Math.min(1, 1 / step);
   const reach = ZERO_CROSSINGS / cutoff;
-  for (let i = 0; i < samples.length; i++) {
+  for (let i = 0; i < sound.length; i++) {
     const centre = i * step;
     const last = Math.min(source.length - 1, Math.floor(centre + reach));
     let sum = 0;
     for (let j = Math.max(0, Math.ceil(centre - reach)); j <= last; j++) {
       sum += source[j]! * KERNEL[Math.round(Math.abs(j - centre) * cutoff * STEPS)]!;
     }
-    samples[i] = clampSample(sum * cutoff * FULL_SCALE);
+    sound[i] = sum * cutoff;
   }
-  return samples;
+  return toSamples(sound);
 }

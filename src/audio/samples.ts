@@ -12,3 +12,10 @@ export const sampleCount = (ms: number): number => Math.round((ms * SAMPLE_RATE)
 
 export const clampSample = (value: number): number =>
   Math.max(-FULL_SCALE, Math.min(FULL_SCALE - 1, Math.round(value)));
+
+/** From sound between -1 and 1 that already has the right rate. */
+export function toSamples(sound: ArrayLike<number>): Samples {
+  const samples = new Int16Array(sound.length);
+  for (let i = 0; i < sound.length; i++) samples[i] = clampSample(sound[i]! * FULL_SCALE);
+  return samples;
+}

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/routes";
 import { Button, Loading, Screen, TopBar } from "@/components/ui";
 import { WithUnit } from "@/components/unit/WithUnit";
-import { usePerformanceFile } from "@/hooks/usePerformanceFile";
 import { selectUnitSummaries } from "@/state/course/selectors";
 import { useUnit } from "@/state/course/useUnit";
 import { useAppSelector } from "@/state/hooks";
@@ -14,6 +13,7 @@ import { Theme } from "@/theme";
 
 import { dialogueTrack, performanceTrack } from "./track";
 import { TrackPlayer } from "./TrackPlayer";
+import { usePerformanceFile } from "./usePerformanceFile";
 
 /** A whole story, one episode after another, each as the learner last performed it. */
 export function RadioPlayScreen({ route, navigation }: ScreenProps<"RadioPlay">) {

@@ -1,27 +1,29 @@
 import formatDuration from "format-duration";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { PlayButton } from "@/components/audio/PlayButton";
-import { FailureNotice, Text, Waveform } from "@/components/ui";
+import { FailureNotice, IconButton, Text, Waveform } from "@/components/ui";
 import type { Performance } from "@/data/learner";
-import { usePerformanceFile } from "@/hooks/usePerformanceFile";
+import { usePerformancePlayer } from "@/hooks/usePerformancePlayer";
 import { usePosition } from "@/hooks/usePlayer";
-import { size, space } from "@/theme";
+import { space } from "@/theme";
 
 export function PerformancePlayer({ performance }: { performance: Performance }) {
   const { t } = useTranslation();
   const { peaks, duration_s } = performance;
-  const { path, failure } = usePerformanceFile(performance);
-  const seconds = usePosition({ path: path ?? "" }, (ms) => Math.floor(ms / 250) / 4) ?? duration_s;
+  const { sound, isPlaying, isBusy, failure, toggle } = usePerformancePlayer(performance);
+  const seconds = usePosition(sound, (ms) => Math.floor(ms / 250) / 4) ?? duration_s;
+  const label = t("perform.saved.play");
   return (
     <>
       <View style={styles.row}>
-        {path ? (
-          <PlayButton sound={{ path }} tone="primary" label={t("perform.saved.play")} />
-        ) : (
-          !failure && <ActivityIndicator aria-label={t("common.loading")} style={styles.wait} />
-        )}
+        <IconButton
+          icon={isPlaying ? "stop" : "play"}
+          tone="primary"
+          label={isPlaying ? t("audio.stop", { label }) : label}
+          busy={isBusy}
+          onPress={toggle}
+        />
         <Waveform peaks={peaks} played={seconds / duration_s} />
         <Text variant="small" color="muted">
           {formatDuration(seconds * 1000)}
@@ -34,5 +36,4 @@ export function PerformancePlayer({ performance }: { performance: Performance })
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", columnGap: space.md },
-  wait: { width: size.target, height: size.target },
 });

@@ -1,26 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
-import { Fragment, useRef } from "react";
+import { Fragment, useDeferredValue, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ScrollView } from "react-native";
 
 import { MicrophoneNeeded } from "@/components/audio/MicrophoneNeeded";
 import { OpenSettingsButton } from "@/components/audio/OpenSettingsButton";
+import { PlaybackNotice } from "@/components/audio/PlaybackNotice";
 import { StageCaption } from "@/components/dialogue/StageCaption";
 import { Button, Screen, StepBar, TopBar } from "@/components/ui";
+import type { Unit } from "@/data/unit";
 import { space, Theme } from "@/theme";
 
 import { SaidLine } from "./SaidLine";
+import { SaveButton } from "./SaveButton";
 import { StageControls } from "./StageControls";
 import { TurnCard } from "./TurnCard";
-import { useRecital, type Props } from "./useRecital";
+import { useRecital } from "./useRecital";
 
-export function Stage(props: Props) {
-  const { lines, coach } = props.unit;
+type Props = { unit: Unit; partId: string; onSaved: (performanceId: string) => void };
+
+export function Stage({ unit, partId, onSaved }: Props) {
+  const { lines, coach } = unit;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const recital = useRecital(props);
+  const recital = useRecital(unit, partId);
   const scroller = useRef<ScrollView>(null);
-  const { index, isMyTurn, turns } = recital;
+  const { index, isMyTurn } = recital;
+  // Saving ends the recital, and the stage closes before its lines need drawing without takes.
+  const turns = useDeferredValue(recital.turns);
   const header = (
     <TopBar exit="close">
       <StepBar step={Math.min(index + 1, lines.length)} done={index} total={lines.length} />
@@ -41,9 +48,19 @@ export function Stage(props: Props) {
     );
   }
 
+  const controls = (
+    <>
+      <PlaybackNotice />
+      {recital.line ? (
+        <StageControls recital={recital} />
+      ) : (
+        <SaveButton unit={unit} onSaved={onSaved} />
+      )}
+    </>
+  );
   return (
     <Theme stage>
-      <Screen header={header} footer={<StageControls recital={recital} />} scrollRef={scroller}>
+      <Screen header={header} footer={controls} scrollRef={scroller}>
         <View
           style={styles.script}
           onLayout={() => scroller.current?.scrollToEnd({ animated: false })}
@@ -56,7 +73,7 @@ export function Stage(props: Props) {
               ) : (
                 <SaidLine
                   line={line}
-                  isMine={line.character_id === props.partId}
+                  isMine={line.character_id === partId}
                   takePath={turns[line.id]}
                   onRetake={recital.retake}
                 />

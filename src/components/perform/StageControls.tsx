@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PlaybackNotice } from "@/components/audio/PlaybackNotice";
 import { RecordButton } from "@/components/audio/RecordButton";
 import { Button, FailureNotice, IconBadge, Text } from "@/components/ui";
 import { useCharacter } from "@/hooks/useCharacter";
@@ -16,7 +15,6 @@ export function StageControls({ recital }: Props) {
   const { failure, isRetaking, isBusy, resume } = recital;
   return (
     <>
-      <PlaybackNotice />
       <FailureNotice failure={failure} />
       {isRetaking && (
         <Button tone="link" label={t("perform.keepTake")} disabled={isBusy} onPress={resume} />
@@ -28,9 +26,8 @@ export function StageControls({ recital }: Props) {
 
 function MainAction({ recital }: Props) {
   const { t } = useTranslation();
-  const { line, isMyTurn, isInterrupted, isBusy, recorder, resume, save } = recital;
+  const { line, isMyTurn, isInterrupted, recorder, resume } = recital;
   const { name } = useCharacter(line?.character_id ?? "");
-  if (!line) return <Button tone="cue" label={t("perform.save")} busy={isBusy} onPress={save} />;
   if (isMyTurn) return <RecordButton recorder={recorder} hint={t("perform.holdToSpeak")} />;
   if (isInterrupted) return <Button icon="play" label={t("perform.resume")} onPress={resume} />;
   return (

@@ -3,26 +3,25 @@ import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { CAPTION_PAUSE_MS, tidyTake } from "@/audio/conversation";
 import type { Samples } from "@/audio/samples";
 import type { Line } from "@/data/line";
+import type { Recital } from "@/data/local";
 import type { Unit } from "@/data/unit";
 import { usePlayer } from "@/hooks/usePlayer";
 import { useRecorder } from "@/hooks/useRecorder";
 import { useTask } from "@/hooks/useTask";
 import { resumeIndex } from "@/rules/turns";
-import { haptics } from "@/services/haptics";
 import { useAppDispatch, useAppSelector, useServices } from "@/state/hooks";
-import { finishRecital } from "@/state/performances/finish";
 import { keepTurn } from "@/state/performances/recital";
 import { selectRecital } from "@/state/performances/selectors";
 
-export type Props = { unit: Unit; partId: string; onSaved: (performanceId: string) => void };
+const NO_TURNS: Recital["turns"] = {};
 
 /** Runs the scene: the other parts play by themselves, and the learner's turns wait. */
-export function useRecital({ unit, partId, onSaved }: Props) {
+export function useRecital(unit: Unit, partId: string) {
   const dispatch = useAppDispatch();
   const { media } = useServices();
   const { play, stop } = usePlayer();
   const begun = useAppSelector((state) => selectRecital(state, unit.id));
-  const turns = begun?.character_id === partId ? begun.turns : {};
+  const turns = begun?.character_id === partId ? begun.turns : NO_TURNS;
   const [reached, setReached] = useState(() => resumeIndex(unit.lines, partId, Object.keys(turns)));
   const [retaking, setRetaking] = useState<number | null>(null);
   const [isInterrupted, setInterrupted] = useState(false);
@@ -74,13 +73,6 @@ export function useRecital({ unit, partId, onSaved }: Props) {
     [cancelTake, stop, unit],
   );
 
-  const saving = useTask(async () => {
-    if (!begun) return;
-    const performance = await dispatch(finishRecital(unit, begun));
-    haptics.pass();
-    onSaved(performance.id);
-  });
-
   return {
     index,
     /** Undefined once the last line has been said. */
@@ -89,11 +81,10 @@ export function useRecital({ unit, partId, onSaved }: Props) {
     isMyTurn,
     isInterrupted,
     isRetaking: retaking !== null,
-    isBusy: recorder.phase !== "idle" || keeping.isBusy || saving.isBusy,
-    failure: keeping.failure ?? saving.failure,
+    isBusy: recorder.phase !== "idle" || keeping.isBusy,
+    failure: keeping.failure,
     recorder,
     resume,
-    save: saving.run,
     retake,
   };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ConfirmSheet, FailureNotice, IconButton, Notice } from "@/components/ui";
 import type { Performance } from "@/data/learner";
+import { usePerformancePlayer } from "@/hooks/usePerformancePlayer";
 import { useShare } from "@/hooks/useShare";
 import { selectUnitSummary } from "@/state/course/selectors";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
@@ -11,7 +12,6 @@ import { deletePerformance } from "@/state/performances/thunks";
 import { size, space, useIsCramped } from "@/theme";
 
 import { PerformanceCaption } from "./PerformanceCaption";
-import { usePerformancePlayer } from "./usePerformancePlayer";
 
 type Props = { performance: Performance };
 

@@ -16,6 +16,9 @@ import { accountTask, accountThunk } from "@/state/thunk";
 import { discardRecital } from "./recital";
 import { selectRecital } from "./selectors";
 
+/** The saved performance is shown before the background work that it causes. */
+const AFTER_SAVING_MS = 300;
+
 type Conversation = {
   unit: Unit;
   characterId: string;
@@ -55,8 +58,8 @@ export const savePerformance = ({ unit, characterId, samples, lineTimes }: Conve
     await dispatch(commit([...completion, { kind: "performances", id, data }]));
     // If the device had no room for the record, the turns are all that would survive a kill.
     if (!getState().sync.hasUnsaved) await dispatch(discardRecital(unit.id));
-    wake("uploads");
-    wake("ahead");
+    wake("uploads", AFTER_SAVING_MS);
+    wake("ahead", AFTER_SAVING_MS);
     return data;
   });
 

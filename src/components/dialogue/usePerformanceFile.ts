@@ -1,9 +1,8 @@
 import type { Performance } from "@/data/learner";
+import { useLoaded } from "@/hooks/useLoaded";
 import { selectIsOnline } from "@/state/device/slice";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { loadPerformanceFile } from "@/state/performances/thunks";
-
-import { useLoaded } from "./useLoaded";
 
 /** Where a performance's audio lies. Both fields are empty while another device's is fetched. */
 export function usePerformanceFile(performance: Performance | undefined) {

@@ -4,11 +4,9 @@ import type { Recital } from "@/data/local";
 import type { Unit } from "@/data/unit";
 import { accountThunk } from "@/state/thunk";
 
-import { savePerformance } from "./thunks";
-
-/** Joins the learner's turns and the other parts into one performance. Rejects with a `Failure`. */
-export const finishRecital = (unit: Unit, { character_id, turns }: Recital) =>
-  accountThunk(async ({ dispatch, services: { files, media } }) => {
+/** Joins the learner's turns and the other parts into one conversation. Rejects with a `Failure`. */
+export const joinRecital = (unit: Unit, { character_id, turns }: Recital) =>
+  accountThunk(async ({ services: { files, media } }) => {
     const wavs = await Promise.all(
       unit.lines.map((line) => {
         const path = line.character_id === character_id && turns[line.id];
@@ -17,5 +15,5 @@ export const finishRecital = (unit: Unit, { character_id, turns }: Recital) =>
     );
     const { samples, times } = joinTurns(wavs.map((wav) => ({ samples: decodeWav(wav) })));
     const lineTimes = unit.lines.map((line, index) => ({ ...times[index]!, line_id: line.id }));
-    return dispatch(savePerformance({ unit, characterId: character_id, samples, lineTimes }));
+    return { unit, characterId: character_id, samples, lineTimes };
   });
