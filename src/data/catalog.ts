@@ -47,7 +47,9 @@ export const catalogSchema = z.object({
 export type Catalog = z.infer<typeof catalogSchema>;
 
 /** One word with one gloss, and the first line that uses it so. */
-const dictionaryEntrySchema = wordSchema.pick({ text: true, gloss_es: true, line_id: true });
+const dictionaryEntrySchema = wordSchema
+  .omit({ id: true, position: true })
+  .extend({ unit_id: idSchema });
 export type DictionaryEntry = z.infer<typeof dictionaryEntrySchema>;
 
 /** catalog/dictionary. It holds no line's text, since paid lines are not for everyone. */

@@ -49,5 +49,5 @@ export const dictionaryEntriesOf = (unit: Unit): DictionaryEntry[] =>
     unit.lines
       .flatMap((line) => line.words)
       .filter((word) => word.gloss_es.trim() !== "")
-      .map(({ text, gloss_es, line_id }) => ({ text, gloss_es, line_id })),
+      .map(({ id, position, ...word }) => ({ ...word, unit_id: unit.id })),
   );

@@ -24,10 +24,10 @@ describe("publishing", () => {
 
   const catalog = async () => catalogSchema.parse(await read(learner, "catalog/course"));
   const listed = async (kind, id) => (await catalog())[kind].find((record) => record.id === id);
-  const linesDefining = async (word) =>
+  const unitsDefining = async (word) =>
     dictionarySchema
       .parse(await read(learner, "catalog/dictionary"))
-      .entries.flatMap((entry) => (entry.text === word ? entry.line_id : []));
+      .entries.flatMap((entry) => (entry.text === word ? entry.unit_id : []));
 
   function saveWithLine(text, lineChanges, changes = {}) {
     const id = newId();
@@ -109,12 +109,12 @@ describe("publishing", () => {
     const early = await publish(editor, await saveWithLine("Zeppelin.", {}, { order: 901 }));
     const progress = `users/${learner.uid}/progress/${early.id}-1`;
     await admin.db.doc(progress).set({ mastered: true });
-    assert.deepEqual(await linesDefining("Zeppelin"), [`${early.id}-1`]);
+    assert.deepEqual(await unitsDefining("Zeppelin"), [early.id]);
 
     await editor.call("unpublishUnit", { unit_id: early.id });
     assert.equal(await read(learner, `units/${early.id}`), undefined);
     assert.equal(JSON.stringify(await catalog()).includes(early.id), false);
-    assert.deepEqual(await linesDefining("Zeppelin"), [`${late.id}-1`]);
+    assert.deepEqual(await unitsDefining("Zeppelin"), [late.id]);
     assert.deepEqual(await read(learner, progress), { mastered: true });
     assert.equal((await read(editor, `drafts/${early.id}`)).revision, 1);
   });

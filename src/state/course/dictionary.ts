@@ -34,11 +34,8 @@ export type Sense = DictionaryEntry & { example: Line | null };
 export const lookUpWord = (text: string) =>
   accountThunk(async ({ dispatch, getState }): Promise<Sense[]> => {
     async function withExample(entry: DictionaryEntry): Promise<Sense> {
-      const home = selectUnitSummaries(getState()).find(({ line_ids }) =>
-        line_ids.includes(entry.line_id),
-      );
-      const isOpen = home && selectUnitAccess(getState(), home.id)?.kind === "open";
-      const unit = isOpen ? await dispatch(loadUnit(home.id)).catch(() => null) : null;
+      const isOpen = selectUnitAccess(getState(), entry.unit_id)?.kind === "open";
+      const unit = isOpen ? await dispatch(loadUnit(entry.unit_id)).catch(() => null) : null;
       return { ...entry, example: unit?.lines.find(({ id }) => id === entry.line_id) ?? null };
     }
     const wanted = wordKey(text);
