@@ -18,6 +18,7 @@ const INPUTS = [
   "content/built",
   "app.config.ts",
   "scripts/metroConfig.js",
+  "package.json",
   "package-lock.json",
 ];
 const NOT_BUNDLED = /^(\.|__tests__$|node_modules$)/;
@@ -47,6 +48,7 @@ export const exportForWeb = (project: string) =>
 export async function serveExport(project: string, port: number) {
   const server = createServer(sirv(path.join(project, "dist"), { single: true, etag: true }));
   await once(server.listen(port, testStack.host), "listening");
+  return server;
 }
 
 /** Exports the development entry for the web, unless the last export had the same inputs. */
