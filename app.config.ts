@@ -6,7 +6,7 @@ const config: ExpoConfig = {
   name: "Tu Turno",
   slug: "tu-turno",
   scheme: "tuturno",
-  version: "1.0.0",
+  version: "1.1.0",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",

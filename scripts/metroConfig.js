@@ -14,6 +14,7 @@ module.exports = function metroConfig(projectRoot) {
   // Expo watches only the workspaces, and the app's source and content lie outside them.
   config.watchFolders = [path.dirname(require.resolve("../package.json"))];
   // Modules run when first used. That is safe only where tree shaking has found their side effects.
+  // package.json lists components among those, so that they add their styles together.
   config.transformer.getTransformOptions = async (_entries, { dev }) => ({
     transform: { experimentalImportSupport: true, inlineRequires: shakesTree && !dev },
   });
