@@ -15,7 +15,7 @@ import { selectIsAwaitingScore } from "@/state/takes/selectors";
 import { radius, useColors, useIsCramped } from "@/theme";
 
 const MARK = 24;
-const ROWS_IN_VIEW = 4;
+const ROWS_IN_VIEW = 5;
 
 export function LineList({ unit }: { unit: Unit }) {
   const lines = useRowsToDraw(unit.lines, ROWS_IN_VIEW);
