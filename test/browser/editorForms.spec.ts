@@ -218,3 +218,16 @@ test("another editor's unit is found by its words, and is read-only", async ({ p
   await expect(publishSwitch(page)).toBeDisabled();
   await expect(button(page, /^(Agregar línea|Eliminar unidad)$/)).toHaveCount(0);
 });
+
+test("a unit with 100 lines takes no more, and says so", async ({ page, editor }) => {
+  const draft = await seedDraft(editor);
+  const lines = Array.from({ length: 100 }, (_, index) => ({
+    ...draft.lines[index % 2],
+    id: `${draft.id}_${index}`,
+    order: index + 1,
+  }));
+  await admin.db.doc(`drafts/${draft.id}`).update({ lines });
+  await openDraft(page, editor, draft);
+  await expect(text(page, "Una unidad tiene hasta 100 líneas.")).toBeVisible();
+  await expect(button(page, "Agregar línea")).toBeHidden();
+});

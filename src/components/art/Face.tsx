@@ -40,7 +40,13 @@ function FetchedPicture({ mediaKey, ...look }: Look & { mediaKey: MediaKey }) {
 type PictureProps = Look & { source: number | string | undefined; onError?: () => void };
 
 // In a browser, each further render of an `Image` forces a layout of the page.
-const Picture = memo(function Picture({ source, size, silhouette, mirrored, onError }: PictureProps) {
+const Picture = memo(function Picture({
+  source,
+  size,
+  silhouette,
+  mirrored,
+  onError,
+}: PictureProps) {
   const { outline } = useColors();
   if (!source) return <Icon name="user" size={size / 2.5} color="lineArt" />;
   return (

@@ -47,7 +47,9 @@ function Notices({ works, libraries }: typeof import("./notices")) {
             title={name}
             titleVariant={isCramped ? "label" : "strong"}
             detail={`${t(`settings.licences.use.${use}`)}\n${credit}`}
-            trailing={!isCramped && <Icon name="arrow-up-right-from-square" size={14} color="muted" />}
+            trailing={
+              !isCramped && <Icon name="arrow-up-right-from-square" size={14} color="muted" />
+            }
             onPress={() => Linking.openURL(url)}
           />
         ))}
