@@ -42,7 +42,13 @@ export async function startEmulators(stack: Stack) {
       ...(stack.keepsData ? ["--import=saved", "--export-on-exit"] : []),
     ],
     cwd: stack.folder,
-    env: { TMPDIR: ownTemporaryFolder, FUNCTIONS_DISCOVERY_TIMEOUT: "120" },
+    env: {
+      TMPDIR: ownTemporaryFolder,
+      FUNCTIONS_DISCOVERY_TIMEOUT: "120",
+      // Firestore's emulator otherwise spends more time optimising itself than answering.
+      JAVA_TOOL_OPTIONS:
+        process.env.JAVA_TOOL_OPTIONS ?? "-XX:TieredStopAtLevel=1 -XX:+UseSerialGC",
+    },
     logFile,
     readyLine: /All emulators ready/,
     // The Auth emulator prints the link instead of mailing it.

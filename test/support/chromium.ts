@@ -21,11 +21,32 @@ export function findChromium(): string {
   throw new SetupError("Chromium is missing: install it, or set CHROMIUM_PATH to the program.");
 }
 
+const UNUSED_FEATURES = [
+  // The address bar's pop-ups cost each test's window over a second of CPU.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxFullPopup",
+  "PreloadTopChromeWebUI",
+  "InitialWebUI",
+  // This list replaces Playwright's own. Of those, these call out or disturb a test.
+  "AimEnabled",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PreconnectToSearch",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsUpgrades",
+  "PaintHolding",
+];
+
 export const launchOptions = (): LaunchOptions => ({
   executablePath: findChromium(),
   args: [
     "--disable-background-networking",
     "--disable-component-update",
+    `--disable-features=${UNUSED_FEATURES}`,
     "--disable-gpu",
     "--disable-quic",
     "--disable-sync",
