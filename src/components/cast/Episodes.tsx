@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { Icon, ListCard, Row, SectionTitle } from "@/components/ui";
+import { Chevron, ListCard, Row, SectionTitle } from "@/components/ui";
 import { useCourseNavigation } from "@/hooks/useCourseNavigation";
 import { selectSeenUnits } from "@/state/course/cast";
 import { selectUnitSummaries } from "@/state/course/selectors";
@@ -24,7 +24,7 @@ export function Episodes({ characterId }: { characterId: string }) {
               titleVariant="strong"
               english
               detail={t("course.episode", { number: all.indexOf(unit) + 1 })}
-              trailing={<Icon name="chevron-right" size={16} color="muted" />}
+              trailing={<Chevron />}
               onPress={() => openUnit(unit.id)}
             />
           ))}

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { Button, FailureNotice } from "@/components/ui";
+import { Button, FailureNotice, useIsPainted } from "@/components/ui";
 import type { Unit } from "@/data/unit";
-import { useHasLasted } from "@/hooks/useHasLasted";
 import { useLoaded } from "@/hooks/useLoaded";
 import { useTask } from "@/hooks/useTask";
 import { haptics } from "@/services/haptics";
@@ -10,9 +9,6 @@ import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { joinRecital } from "@/state/performances/joining";
 import { selectRecital } from "@/state/performances/selectors";
 import { savePerformance } from "@/state/performances/thunks";
-
-/** Lets the button be drawn first. */
-const JOIN_AFTER_MS = 100;
 
 type Props = { unit: Unit; onSaved: (performanceId: string) => void };
 
@@ -22,7 +18,7 @@ export function SaveButton({ unit, onSaved }: Props) {
   const dispatch = useAppDispatch();
   const recital = useAppSelector((state) => selectRecital(state, unit.id));
   const join = async () => recital && dispatch(joinRecital(unit, recital));
-  const isDrawn = useHasLasted(true, JOIN_AFTER_MS);
+  const isDrawn = useIsPainted();
   const joined = useLoaded(async () => (isDrawn ? join() : undefined), recital, isDrawn).value;
 
   const { run, isBusy, failure } = useTask(async () => {

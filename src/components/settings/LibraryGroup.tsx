@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, Icon, Row, Sheet, Text } from "@/components/ui";
+import { Button, Chevron, Row, Sheet, Text } from "@/components/ui";
 
 type Props = { licence: string; terms: string; holders: { copyright: string; names: string[] }[] };
 
@@ -18,7 +18,7 @@ export function LibraryGroup({ licence, terms, holders }: Props) {
         title={licence}
         titleVariant="strong"
         detail={t("settings.licences.count", { count })}
-        trailing={<Icon name="chevron-right" size={16} color="muted" />}
+        trailing={<Chevron />}
         onPress={() => setOpen(true)}
       />
       {isOpen && (

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import type { PlainRoute } from "@/app/routes";
-import { Icon, IconBadge, Row, type IconName } from "@/components/ui";
+import { Chevron, IconBadge, Row, type IconName } from "@/components/ui";
 import type { ColorName } from "@/theme";
 
 type Props = { to: PlainRoute; title: string; detail?: string; icon?: IconName; color?: ColorName };
@@ -15,7 +15,7 @@ export function LinkRow({ to, title, detail, icon, color }: Props) {
       titleColor={color}
       detail={detail}
       leading={icon && <IconBadge icon={icon} size={36} />}
-      trailing={<Icon name="chevron-right" size={16} color={color ?? "muted"} />}
+      trailing={<Chevron color={color} />}
       onPress={() => navigation.navigate(to)}
     />
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { radius, space, useIsCramped } from "@/theme";
 
 import { Card } from "./Card";
-import { Icon } from "./Icon";
+import { Chevron } from "./Chevron";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -23,7 +23,7 @@ export function OptionCard({ picture, title, detail, onPress }: Props) {
             {detail}
           </Text>
         </View>
-        <Icon name="chevron-right" size={16} color="muted" />
+        <Chevron />
       </Card>
     </Touchable>
   );

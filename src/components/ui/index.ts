@@ -1,12 +1,13 @@
 export { Announced } from "./Announced";
 export { Button } from "./Button";
 export { Card, Divider, ListCard } from "./Card";
+export { Chevron } from "./Chevron";
 export { Chip } from "./Chip";
 export { ChoiceGroup } from "./ChoiceGroup";
 export { ConfirmSheet } from "./ConfirmSheet";
 export { EvenRow } from "./EvenRow";
 export { FailureNotice } from "./FailureNotice";
-export { BelowTheFold, useRowsToDraw } from "./fold";
+export { BelowTheFold, useIsPainted, useRowsToDraw } from "./fold";
 export { FormField } from "./FormField";
 export { Hero } from "./Hero";
 export { Icon, type IconName } from "./Icon";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Avatar } from "@/components/art/Avatar";
-import { Icon, IconBadge, ListCard, Row } from "@/components/ui";
+import { Chevron, IconBadge, ListCard, Row } from "@/components/ui";
 import type { Unit } from "@/data/unit";
 import { useCharacters } from "@/hooks/useCourse";
 import { useAppSelector } from "@/state/hooks";
@@ -16,7 +16,6 @@ export function Encore({ unit }: { unit: Unit }) {
   const performances = useAppSelector(selectPerformances).filter((p) => p.unit_id === unit.id);
   const [latest] = performances;
   const unplayed = characters.find(({ id }) => performances.every((p) => p.character_id !== id));
-  const chevron = <Icon name="chevron-right" size={16} color="muted" />;
   if (!latest) return null;
   return (
     <ListCard>
@@ -24,7 +23,7 @@ export function Encore({ unit }: { unit: Unit }) {
         title={t("unit.lastPerformance")}
         titleVariant="strong"
         leading={<IconBadge icon="masks-theater" />}
-        trailing={chevron}
+        trailing={<Chevron />}
         onPress={() => navigation.navigate("Performance", { performanceId: latest.id })}
       />
       {unplayed && (
@@ -33,7 +32,7 @@ export function Encore({ unit }: { unit: Unit }) {
           titleVariant="strong"
           detail={t("unit.otherPartDetail")}
           leading={<Avatar person={unplayed} size={48} ring="cue" />}
-          trailing={chevron}
+          trailing={<Chevron />}
           onPress={() => navigation.navigate("Perform", { unitId: unit.id, partId: unplayed.id })}
         />
       )}

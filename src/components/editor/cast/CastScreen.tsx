@@ -1,14 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Chip, IconBadge, ListCard, Message, Notice } from "@/components/ui";
+import { Button, Chevron, Chip, IconBadge, ListCard, Message, Notice } from "@/components/ui";
 import type { Draft } from "@/data/unit";
 import { castIdsOf, withoutCastMember } from "@/rules/editing/cast";
 import { editDraft } from "@/state/editor/edits";
 import { selectIsMine } from "@/state/editor/selectors";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 
-import { Chevron } from "../form/layout";
 import { EditorScreen } from "../frame/EditorScreen";
 import { WithDraft } from "../frame/WithMaterial";
 import { useEditorNavigation, type EditorScreenProps } from "../routes";

@@ -1,13 +1,12 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { IconBadge, Row } from "@/components/ui";
+import { Chevron, IconBadge, Row } from "@/components/ui";
 import { moveUnit, selectNeighbour } from "@/state/editor/ordering";
 import { selectCopy, selectIsMine, selectStanding } from "@/state/editor/selectors";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 
 import { MoveButtons } from "../form/Reordering";
-import { Chevron } from "../form/layout";
 import { useEditorNavigation } from "../routes";
 
 const BADGES = {

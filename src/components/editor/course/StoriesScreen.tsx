@@ -1,7 +1,17 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, IconBadge, ListCard, Row, Screen, Sheet, Text, TopBar } from "@/components/ui";
+import {
+  Button,
+  Chevron,
+  IconBadge,
+  ListCard,
+  Row,
+  Screen,
+  Sheet,
+  Text,
+  TopBar,
+} from "@/components/ui";
 import type { OwnedStory } from "@/data/catalog";
 import { addStory } from "@/state/editor/additions";
 import { deleteRecord } from "@/state/editor/deleting";
@@ -12,7 +22,6 @@ import { Theme } from "@/theme";
 
 import { DeleteRow } from "../form/DeleteRow";
 import { Field, NumberField } from "../form/Field";
-import { Chevron } from "../form/layout";
 import { useLiveForm } from "../form/useLiveForm";
 import { Conflicts } from "../frame/Conflicts";
 import { SaveNotice } from "../frame/Saving";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Card, Icon, Text } from "@/components/ui";
+import { Card, Text } from "@/components/ui";
 import { space } from "@/theme";
 
 /** `children` is an action that stands beside it. */
@@ -30,8 +30,6 @@ export function FormCard({ title, children }: { title?: string; children: ReactN
 export const EdgeToEdge = ({ children }: { children: ReactNode }) => (
   <View style={styles.edgeToEdge}>{children}</View>
 );
-
-export const Chevron = () => <Icon name="chevron-right" size={16} color="muted" />;
 
 export const ChipRow = ({ children }: { children: ReactNode }) => (
   <View style={styles.chips}>{children}</View>

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Chip, Row } from "@/components/ui";
+import { Chevron, Chip, Row } from "@/components/ui";
 import type { DraftLine, Exercise } from "@/data/line";
 import type { Draft } from "@/data/unit";
 import { moved, type Step } from "@/rules/editing/lists";
@@ -12,7 +12,7 @@ import { useAppDispatch } from "@/state/hooks";
 import { TypePicker } from "../exercise/TypePicker";
 import { useCanEdit } from "../form/CanEdit";
 import { MoveButtons, ReorderToggle } from "../form/Reordering";
-import { Chevron, ChipRow, EdgeToEdge } from "../form/layout";
+import { ChipRow, EdgeToEdge } from "../form/layout";
 import { Section } from "../form/Section";
 import { useEditorNavigation } from "../routes";
 import { useProblems } from "../unit/useProblems";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Avatar } from "@/components/art/Avatar";
-import { Button, ListCard, Row, Text } from "@/components/ui";
+import { Button, Chevron, ListCard, Row, Text } from "@/components/ui";
 import type { Draft } from "@/data/unit";
 import { MAX_LINES } from "@/rules/editing/blanks";
 import { moved, type Step } from "@/rules/editing/lists";
@@ -13,7 +13,7 @@ import { useAppDispatch } from "@/state/hooks";
 import { personIn, useCast } from "../cast/useCast";
 import { useCanEdit } from "../form/CanEdit";
 import { MoveButtons, ReorderToggle } from "../form/Reordering";
-import { Chevron, ListHeading } from "../form/layout";
+import { ListHeading } from "../form/layout";
 import { useEditorNavigation } from "../routes";
 
 import { useLineStatus } from "./useLineStatus";

@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Announced, Card, Icon, Row, Text } from "@/components/ui";
+import { Announced, Card, Chevron, Icon, Row, Text } from "@/components/ui";
 import type { PublishProblem } from "@/data/editing";
 import type { Draft } from "@/data/unit";
 import { space } from "@/theme";
 
-import { Chevron } from "../form/layout";
 import { useEditorNavigation } from "../routes";
 
 type Props = { title: string; draft: Draft; problems: PublishProblem[] };

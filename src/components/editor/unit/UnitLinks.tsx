@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { IconBadge, ListCard, Row, type IconName } from "@/components/ui";
+import { Chevron, IconBadge, ListCard, Row, type IconName } from "@/components/ui";
 import type { Draft } from "@/data/unit";
 import { useServices } from "@/state/hooks";
 
 import { useCast } from "../cast/useCast";
 import { useCanEdit } from "../form/CanEdit";
-import { Chevron } from "../form/layout";
 import { useEditorNavigation } from "../routes";
 
 export function UnitLinks({ draft }: { draft: Draft }) {
